@@ -9,9 +9,8 @@ const BRAND_COLOR = "#1660E8";
 /** A spirit-level vial, `widthPx` wide, centered on the origin. */
 function drawVial(widthPx, color = "#FFFFFF") {
 	return `<g transform="scale(${widthPx / 800})" fill="none" stroke="${color}">
-		<rect x="-372" y="-160" width="744" height="320" rx="160" stroke-width="56" />
-		<path d="M-142-160v320M142-160v320" stroke-width="26" />
-		<circle r="82" fill="${color}" stroke="none" />
+		<rect x="-370" y="-170" width="740" height="340" rx="170" stroke-width="60" />
+		<circle r="104" fill="${color}" stroke="none" />
 	</g>`;
 }
 
