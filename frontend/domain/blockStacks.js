@@ -16,6 +16,11 @@ function isStackable(block) {
 	return block.isStackable !== false;
 }
 
+/** The number of blocks that can be the lower one of a stack. */
+export function countStackableBlocks(blocks) {
+	return blocks.filter(isStackable).reduce((count, block) => count + block.quantity, 0);
+}
+
 /**
  * Lists every step of `blocks`, best base first: stackable before non-stackable, then
  * flat pads before ramps, then higher before lower.

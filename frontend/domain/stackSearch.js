@@ -6,7 +6,12 @@
  * |c − a + s| / 2 / track.
  */
 
-import { EMPTY_STACK, canBuildStacks, getMaxStackHeightMm } from "./blockStacks.js";
+import {
+	EMPTY_STACK,
+	canBuildStacks,
+	countStackableBlocks,
+	getMaxStackHeightMm,
+} from "./blockStacks.js";
 import { getOppositeWheel, getSameAxleWheel, getSameSideWheel } from "./wheelGeometry.js";
 
 /** An assumed limit for the chassis: one wheel on the top step of a common ramp. */
@@ -29,6 +34,7 @@ function listCandidates(groups, liftMm) {
 		.map(({ heightMm, stacks }) => ({
 			heightMm,
 			stacks,
+			minBaseCount: stacks[0].layers.length > 1 ? 1 : 0,
 			unresolvedMm: liftMm - heightMm,
 		}))
 		.sort(
@@ -65,6 +71,12 @@ function allocateStacks(blocks, candidates, maxBlockCount, chosenStacks = []) {
 	return bestStacks;
 }
 
+/** The most blocks with which an assignment of `cost` ≤ `best.cost` replaces `best`. */
+function getMaxBlockCount(best, cost, twistMm) {
+	if (cost < best.cost) return Infinity;
+	return countBlocks(best.stacks) - (twistMm < best.twistMm ? 0 : 1);
+}
+
 /**
  * Returns the stack of each wheel that gives the least residual tilt within
  * MAX_TWIST_MM. Ties go to fewer blocks, then to less twist. `stacks` is the result of
@@ -77,6 +89,7 @@ export function searchStacks({ vehicle, stacks, liftsMm, lowestWheel }) {
 		getSameAxleWheel(lowestWheel),
 		getSameSideWheel(lowestWheel),
 	];
+	const stackableCount = countStackableBlocks(blocks);
 	const groups = groupStacksByHeight(stacks);
 	const [cornerCandidates, axleCandidates, sideCandidates] = wheels.map((wheel) =>
 		listCandidates(groups, liftsMm[wheel]),
@@ -99,6 +112,9 @@ export function searchStacks({ vehicle, stacks, liftsMm, lowestWheel }) {
 				if (rollCost > best.cost) continue;
 				const twistMm = Math.abs(corner.heightMm - axle.heightMm - side.heightMm);
 				if (twistMm > MAX_TWIST_MM) continue;
+				// Rejects most unbuildable heights before allocateStacks tries every pairing.
+				const minBaseCount = corner.minBaseCount + axle.minBaseCount + side.minBaseCount;
+				if (minBaseCount > stackableCount) continue;
 
 				const cost = Math.max(pitchCost, rollCost);
 				const maxBlockCount = getMaxBlockCount(best, cost, twistMm);
@@ -112,10 +128,4 @@ export function searchStacks({ vehicle, stacks, liftsMm, lowestWheel }) {
 		[getOppositeWheel(lowestWheel)]: EMPTY_STACK,
 		...Object.fromEntries(wheels.map((wheel, index) => [wheel, best.stacks[index]])),
 	};
-}
-
-/** The most blocks with which an assignment of `cost` ≤ `best.cost` replaces `best`. */
-function getMaxBlockCount(best, cost, twistMm) {
-	if (cost < best.cost) return Infinity;
-	return countBlocks(best.stacks) - (twistMm < best.twistMm ? 0 : 1);
 }
