@@ -7,6 +7,7 @@ const UNTRANSPILED_PACKAGES = [
 	"@expo",
 	"d3-",
 	"internmap",
+	"get-port",
 ];
 
 const sharedOptions = {
@@ -40,6 +41,7 @@ export default {
 		createPhoneProject("ios"),
 		createPhoneProject("android"),
 		{
+			...sharedOptions,
 			displayName: "build",
 			testMatch: ["<rootDir>/tests/{build,browser}/**/*.test.js"],
 		},
