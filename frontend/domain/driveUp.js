@@ -42,16 +42,23 @@ export function getTargetMm({ vehicle, plan, wheel, baselineTilt }) {
 	return hasNoFittingBlock ? liftMm : liftMm - unresolvedMm;
 }
 
-/** The wheels to guide, largest lift first and the jockey wheel last. */
+/**
+ * The wheels to guide, largest lift first and the jockey wheel last. A caravan that is
+ * level from side to side is not sent onto a wedge for the last few millimetres.
+ */
 export function getGuidedWheels({ vehicle, plan, baselineTilt }) {
 	if (!needsLevelling({ vehicle, plan, baselineTilt })) return [];
-	const wheels = getRoadWheels(vehicle).sort(
+	const isAxisLevel = (axis) =>
+		getAngleStatus(baselineTilt[axis], vehicle.toleranceDeg) === "success";
+	const hasJockeyWheel = plan.entries.some((entry) => entry.wheel === JOCKEY_WHEEL);
+	const isLiftPlanned = plan.entries.some(
+		(entry) => entry.stack.length > 0 || entry.airMm > 0,
+	);
+	const needsNoWedge = hasJockeyWheel && isAxisLevel("rollDeg") && !isLiftPlanned;
+	const wheels = (needsNoWedge ? [] : getRoadWheels(vehicle)).sort(
 		(first, second) => getEntry(plan, second).liftMm - getEntry(plan, first).liftMm,
 	);
-	const hasJockeyWheel = plan.entries.some((entry) => entry.wheel === JOCKEY_WHEEL);
-	const isPitchLevel =
-		getAngleStatus(baselineTilt.pitchDeg, vehicle.toleranceDeg) === "success";
-	if (hasJockeyWheel && !isPitchLevel) wheels.push(JOCKEY_WHEEL);
+	if (hasJockeyWheel && !isAxisLevel("pitchDeg")) wheels.push(JOCKEY_WHEEL);
 	return wheels.filter(
 		(wheel) => getTargetMm({ vehicle, plan, wheel, baselineTilt }) !== 0,
 	);
@@ -96,6 +103,11 @@ export function calculateRemainingMm({
 	return plannedChangeMm - measuredChangeMm;
 }
 
+/** Whether `remainingMm` is inside the target band, which widens once it is reached. */
+export function isAtHeight(remainingMm, wasReached) {
+	return Math.abs(remainingMm) <= (wasReached ? REACHED_EXIT_MM : REACHED_ENTRY_MM);
+}
+
 /**
  * Returns "noSignal", "reached", "overshoot" or "approaching". "reached" is entered within
  * ±3 mm or within tolerance, and left only beyond ±5 mm and outside tolerance. The jockey
@@ -113,8 +125,7 @@ export function getGuideState({
 		isPlausibleTilt(currentTilt) &&
 		Number.isFinite(remainingMm);
 	if (!isValid) return "noSignal";
-	const reachedLimitMm = previousState === "reached" ? REACHED_EXIT_MM : REACHED_ENTRY_MM;
-	if (Math.abs(remainingMm) <= reachedLimitMm) return "reached";
+	if (isAtHeight(remainingMm, previousState === "reached")) return "reached";
 	if (isWithinTolerance(currentTilt, vehicle.toleranceDeg)) return "reached";
 	return remainingMm < 0 && wheel !== JOCKEY_WHEEL ? "overshoot" : "approaching";
 }

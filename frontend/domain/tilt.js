@@ -8,7 +8,7 @@ export const ZERO_TILT = { pitchDeg: 0, rollDeg: 0 };
 const MAX_PLAUSIBLE_DEG = 20;
 const WARNING_TOLERANCE_FACTOR = 3;
 const DISPLAY_STEP_DEG = 0.1;
-const DEAD_BAND_DEG = 0.02;
+const DEAD_BAND_DEG = 0.03;
 /** Absorbs binary rounding, as in 3 × 0.3 = 0.8999…. */
 const EPSILON_DEG = 1e-9;
 
@@ -72,4 +72,18 @@ export function getAxisToCorrect(vehicle, tilt) {
 	const isRollLevel = getAngleStatus(tilt.rollDeg, vehicle.toleranceDeg) === "success";
 	if (vehicle.type === "caravan") return isRollLevel ? "pitchDeg" : "rollDeg";
 	return Math.abs(tilt.rollDeg) >= Math.abs(tilt.pitchDeg) ? "rollDeg" : "pitchDeg";
+}
+
+export function getMeanTilt(tilts) {
+	const getMean = (axis) =>
+		tilts.reduce((sumDeg, tilt) => sumDeg + tilt[axis], 0) / tilts.length;
+	return { pitchDeg: getMean("pitchDeg"), rollDeg: getMean("rollDeg") };
+}
+
+/** The larger per-axis difference between two tilts. */
+export function getTiltDifferenceDeg(firstTilt, secondTilt) {
+	return getLargestAngleDeg({
+		pitchDeg: firstTilt.pitchDeg - secondTilt.pitchDeg,
+		rollDeg: firstTilt.rollDeg - secondTilt.rollDeg,
+	});
 }
