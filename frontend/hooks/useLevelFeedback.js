@@ -1,0 +1,24 @@
+import { useCallback, useRef } from "react";
+import { getLevelFeedback } from "../domain/levelFeedback.js";
+import { useFeedbackSubscription } from "./useFeedbackSubscription.js";
+
+export function useLevelFeedback(toleranceDeg) {
+	const isArmedRef = useRef(false);
+
+	useFeedbackSubscription(
+		useCallback(
+			({ held, displayedTilt, motion }, player) => {
+				const { cue, shouldConfirm, isArmed } = getLevelFeedback({
+					tilt: held ? null : displayedTilt,
+					motion,
+					toleranceDeg,
+					isArmed: isArmedRef.current,
+				});
+				isArmedRef.current = isArmed;
+				player?.setCue(cue);
+				if (shouldConfirm) player?.playConfirmation();
+			},
+			[toleranceDeg],
+		),
+	);
+}
