@@ -1,0 +1,26 @@
+import { useTranslation } from "react-i18next";
+import { MAX_CALIBRATION_DEG } from "../../domain/calibration.js";
+import { ActionButton } from "../ActionButton.js";
+import { AppText } from "../AppText.js";
+import { FieldError } from "../FieldError.js";
+
+export function CalibrationFooter({ procedure, onMeasure }) {
+	const { t } = useTranslation();
+	const { stage, isMeasuring, refusal } = procedure;
+	const angle = `${MAX_CALIBRATION_DEG}°`;
+	return (
+		<>
+			<AppText variant="captionStrong" align="center" maxFontSizeMultiplier={1.3}>
+				{t(`calibration.stage.${stage}.instruction`)}
+			</AppText>
+			<FieldError message={refusal && t(`calibration.refusal.${refusal}`, { angle })} />
+			<ActionButton
+				isBusy={isMeasuring}
+				title={t(
+					isMeasuring ? "calibration.measuring" : `calibration.stage.${stage}.action`,
+				)}
+				onPress={onMeasure}
+			/>
+		</>
+	);
+}

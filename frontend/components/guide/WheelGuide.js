@@ -1,0 +1,53 @@
+import { StatusBar } from "expo-status-bar";
+import { useMemo } from "react";
+import { StyleSheet } from "react-native";
+import { createGuide, getGuideProgress } from "../../domain/guideFrame.js";
+import { useGuideFrame } from "../../hooks/useGuideFrame.js";
+import { useIsShortScreen } from "../../hooks/useIsShortScreen.js";
+import { PaletteContext, usePalette } from "../../theme/PaletteContext.js";
+import { GUIDE_PALETTES } from "../../theme/palettes.js";
+import { ScreenLayout } from "../ScreenLayout.js";
+import { SourceBanner } from "../SourceBanner.js";
+import { GuideDrawing } from "./GuideDrawing.js";
+import { GuideHeader } from "./GuideHeader.js";
+import { GuideReadout } from "./GuideReadout.js";
+
+/** The live guide of one wheel. Its state colors the whole screen, `footer` included. */
+export function WheelGuide({ measurement, wheel, footer }) {
+	const guide = useMemo(() => createGuide(measurement, wheel), [measurement, wheel]);
+	const frame = useGuideFrame(guide);
+	const appPalette = usePalette();
+	const palette = GUIDE_PALETTES[frame.state] ?? appPalette;
+	const drawingHeight = useIsShortScreen() ? 120 : 176;
+	const entry = measurement.plan.entries.find((candidate) => candidate.wheel === wheel);
+	const progress = getGuideProgress(guide, frame);
+
+	return (
+		<PaletteContext value={palette}>
+			<StatusBar style={palette.isDark ? "light" : "dark"} />
+			<ScreenLayout
+				header={<GuideHeader guide={guide} entry={entry} />}
+				footer={footer}
+				hasStorageBanner={false}
+				contentStyle={styles.content}
+			>
+				<GuideReadout guide={guide} frame={frame} progress={progress} />
+				{frame.state === "noSignal" ? (
+					<SourceBanner />
+				) : (
+					<GuideDrawing
+						guide={guide}
+						entry={entry}
+						progress={progress}
+						remainingMm={frame.remainingMm}
+						height={drawingHeight}
+					/>
+				)}
+			</ScreenLayout>
+		</PaletteContext>
+	);
+}
+
+const styles = StyleSheet.create({
+	content: { paddingBottom: 0 },
+});

@@ -1,0 +1,44 @@
+import { useTranslation } from "react-i18next";
+import { MAX_LIFT_MM } from "../../domain/blockPlan.js";
+import { useAnnouncement } from "../../hooks/useAnnouncement.js";
+import { useFormatter } from "../../hooks/useFormatter.js";
+import { ListGroup } from "../ListGroup.js";
+import { ListRow } from "../ListRow.js";
+
+const ANNOUNCEMENT_DELAY_MS = 1000;
+const SUCCESS = { icon: "checkmark-circle", tone: "success" };
+const WARNING = { icon: "warning", tone: "warning" };
+
+const OUTCOME_APPEARANCES = {
+	level: SUCCESS,
+	blocks: SUCCESS,
+	air: SUCCESS,
+	jockeyOnly: { icon: "swap-vertical", tone: "action" },
+	blocksShort: WARNING,
+	noBlocks: WARNING,
+	airCapped: WARNING,
+	tooSteep: { icon: "alert-circle", tone: "error" },
+};
+
+export function PlanSummary({ vehicle, summary }) {
+	const { t } = useTranslation();
+	const { formatAngle, formatLength } = useFormatter();
+	const { outcome, residualDeg } = summary;
+	const title = t(`plan.outcome.${outcome}.title`);
+	useAnnouncement(title, ANNOUNCEMENT_DELAY_MS);
+
+	return (
+		<ListGroup>
+			<ListRow
+				{...OUTCOME_APPEARANCES[outcome]}
+				title={title}
+				subtitle={t(`plan.outcome.${outcome}.detail`, {
+					angle: formatAngle(residualDeg),
+					maxLift: formatLength(
+						outcome === "tooSteep" ? MAX_LIFT_MM : vehicle.maxAirLiftMm,
+					),
+				})}
+			/>
+		</ListGroup>
+	);
+}
