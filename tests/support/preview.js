@@ -1,0 +1,81 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import getPort from "get-port";
+import waitOn from "wait-on";
+import { launchChromium } from "./launchChromium.js";
+
+const STARTUP_TIMEOUT_MS = 240_000;
+const ACTION_TIMEOUT_MS = 20_000;
+
+/** Runs `npm run dev` on free ports and launches Chromium. */
+export async function startPreview(expoArguments = []) {
+	const previewPort = await getPort();
+	const weatherPort = await getPort();
+	const { NODE_ENV, ...environment } = process.env;
+	const devProcess = spawn("npm", ["run", "dev", "--", ...expoArguments], {
+		detached: true,
+		stdio: ["ignore", "ignore", "inherit"],
+		env: { ...environment, PREVIEW_PORT: previewPort, WEATHER_PORT: weatherPort },
+	});
+	const exit = once(devProcess, "exit");
+	const terminateProcessGroup = () => process.kill(-devProcess.pid);
+
+	let browser;
+	try {
+		browser = await launchChromium();
+		await waitOn({
+			resources: [`tcp:localhost:${previewPort}`, `tcp:127.0.0.1:${weatherPort}`],
+			timeout: STARTUP_TIMEOUT_MS,
+		});
+	} catch (error) {
+		terminateProcessGroup();
+		throw error;
+	}
+
+	return {
+		openPage: (options) =>
+			openPreviewPage(browser, `http://localhost:${previewPort}`, options),
+		async stop() {
+			await browser.close();
+			terminateProcessGroup();
+			await exit;
+		},
+	};
+}
+
+/**
+ * Opens the app in a new browser context. `records` (data by storage key), `rawValues`
+ * and the simulator's `controls` are in place before the first load only.
+ */
+export async function openPreviewPage(browser, url, options = {}) {
+	const { records = {}, rawValues = {}, controls = {}, ...contextOptions } = options;
+	const context = await browser.newContext({
+		locale: "en-GB",
+		timezoneId: "Europe/London",
+		viewport: { width: 390, height: 844 },
+		...contextOptions,
+	});
+	const page = await context.newPage();
+	page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+	page.setDefaultNavigationTimeout(STARTUP_TIMEOUT_MS);
+	await page.addInitScript(seedStorage, { records, rawValues, controls });
+	await page.goto(url);
+	return page;
+}
+
+/** Runs in the browser. */
+function seedStorage({ records, rawValues, controls }) {
+	if (sessionStorage.getItem("simulator")) return;
+	sessionStorage.setItem("simulator", JSON.stringify({ state: controls, version: 0 }));
+	for (const [key, data] of Object.entries(records)) {
+		localStorage.setItem(key, JSON.stringify({ version: 1, data }));
+	}
+	Object.assign(localStorage, rawValues);
+}
+
+export function setSimulatorControls(page, changes) {
+	return page.evaluate(
+		(values) => globalThis.evenpitchSimulator.setControls(values),
+		changes,
+	);
+}
