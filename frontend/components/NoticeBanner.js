@@ -18,13 +18,22 @@ export function NoticeBanner({ icon, tone = "warning", message, actions = [] }) 
 					{message}
 				</AppText>
 			</InlineRow>
-			{actions.map(({ title, onPress }) => (
-				<TouchTarget key={title} label={title} onPress={onPress} style={styles.action}>
-					<AppText variant="captionStrong" align="right" style={styles.actionText}>
-						{title}
-					</AppText>
-				</TouchTarget>
-			))}
+			{actions.length > 0 && (
+				<InlineRow gap={SPACING.lg} style={styles.actions}>
+					{actions.map(({ title, onPress }) => (
+						<TouchTarget
+							key={title}
+							label={title}
+							onPress={onPress}
+							style={styles.action}
+						>
+							<AppText variant="captionStrong" align="right" style={styles.actionText}>
+								{title}
+							</AppText>
+						</TouchTarget>
+					))}
+				</InlineRow>
+			)}
 		</View>
 	);
 }
@@ -40,6 +49,7 @@ const styles = StyleSheet.create({
 		paddingHorizontal: SPACING.md,
 	},
 	message: { flexGrow: 1, flexBasis: 170, paddingVertical: 10 },
-	action: { justifyContent: "center", maxWidth: "100%" },
+	actions: { maxWidth: "100%" },
+	action: { flexShrink: 1, justifyContent: "center" },
 	actionText: { textDecorationLine: "underline" },
 });

@@ -16,5 +16,5 @@ export function useStackText(vehicle, entry) {
 				? block.label
 				: t("plan.blockStep", { step: stepIndex + 1, label: block.label }),
 		)
-		.join(" + ");
+		.join(" +\u00a0");
 }

@@ -69,7 +69,10 @@ export function createFormatter({ t, localeTag, units, uses24HourClock }) {
 		}
 	}
 
-	const TIME_OPTIONS = { hour: "numeric", minute: "2-digit" };
+	const TIME_OPTIONS = {
+		hour: uses24HourClock === false ? "numeric" : "2-digit",
+		minute: "2-digit",
+	};
 
 	return {
 		units,

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { ActionButton } from "../components/ActionButton.js";
 import { AppText } from "../components/AppText.js";
 import { CalibrationFooter } from "../components/calibration/CalibrationFooter.js";
 import { CalibrationStatus } from "../components/calibration/CalibrationStatus.js";
@@ -7,6 +8,7 @@ import { DirectionPicker } from "../components/calibration/DirectionPicker.js";
 import { ConfirmationSheet } from "../components/ConfirmationSheet.js";
 import { HelpButton } from "../components/HelpButton.js";
 import { TiltReadouts } from "../components/level/TiltReadouts.js";
+import { ModalSheet } from "../components/ModalSheet.js";
 import { ScreenHeader } from "../components/ScreenHeader.js";
 import { ScreenLayout } from "../components/ScreenLayout.js";
 import { SegmentedControl } from "../components/SegmentedControl.js";
@@ -18,12 +20,13 @@ import { useActiveSource, useAppStore, useVehicleStore } from "../hooks/useStore
 
 const METHODS = ["zero", "twoStep"];
 
-export function CalibrationScreen() {
+export function CalibrationScreen({ navigation }) {
 	const { t } = useTranslation();
 	const { activeVehicle: vehicle, setCalibration } = useVehicleStore();
 	const source = useActiveSource();
 	const showSnackbar = useAppStore((state) => state.showSnackbar);
 	const [method, setMethod] = useState("zero");
+	const [isTurnedAround, setIsTurnedAround] = useState(false);
 	/** `{ kind, run }` while a change to an existing calibration awaits confirmation. */
 	const [pendingChange, setPendingChange] = useState(null);
 	const calibration = vehicle.calibration[source];
@@ -37,7 +40,17 @@ export function CalibrationScreen() {
 
 	function handleComplete(offsetTilt) {
 		setCalibration(source, createCalibration(calibration.direction, offsetTilt));
-		showSnackbar(t(`calibration.saved.${method}`));
+		if (method === "twoStep") {
+			setIsTurnedAround(true);
+		} else {
+			showSnackbar(t("calibration.saved"));
+			navigation.goBack();
+		}
+	}
+
+	function handleFinish() {
+		setIsTurnedAround(false);
+		navigation.goBack();
 	}
 
 	function requestChange(kind, run) {
@@ -79,6 +92,18 @@ export function CalibrationScreen() {
 				onReset={() => requestClearing("reset", calibration.direction)}
 			/>
 			<AppText role="heading" variant="label">
+				{t("calibration.method.title")}
+			</AppText>
+			<SegmentedControl
+				label={t("calibration.method.title")}
+				options={METHODS.map((value) => ({
+					value,
+					title: t(`calibration.method.${value}`),
+				}))}
+				value={method}
+				onChange={setMethod}
+			/>
+			<AppText role="heading" variant="label">
 				{directionLabel}
 			</AppText>
 			<DirectionPicker
@@ -93,18 +118,12 @@ export function CalibrationScreen() {
 				vehicle={vehicle}
 				selectTilt={(reading) => reading.displayedTilt}
 			/>
-			<AppText role="heading" variant="label">
-				{t("calibration.method.title")}
-			</AppText>
-			<SegmentedControl
-				label={t("calibration.method.title")}
-				options={METHODS.map((value) => ({
-					value,
-					title: t(`calibration.method.${value}`),
-				}))}
-				value={method}
-				onChange={setMethod}
-			/>
+			{isTurnedAround && (
+				<ModalSheet title={t("calibration.saved")} onClose={handleFinish}>
+					<AppText variant="lead">{t("calibration.turnBack")}</AppText>
+					<ActionButton title={t("common.done")} onPress={handleFinish} />
+				</ModalSheet>
+			)}
 			{pendingChange && (
 				<ConfirmationSheet
 					title={t(`calibration.confirm.${pendingChange.kind}`)}

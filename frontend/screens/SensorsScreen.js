@@ -44,8 +44,7 @@ export function SensorsScreen({ navigation }) {
 		<ActionButton
 			variant="secondary"
 			icon="refresh"
-			isBusy={link.isScanning}
-			title={t(link.isScanning ? "sensors.scanning" : "sensors.scanAgain")}
+			title={t("sensors.scanAgain")}
 			onPress={startScan}
 		/>
 	);
@@ -57,7 +56,7 @@ export function SensorsScreen({ navigation }) {
 					<HelpButton chapterId="sensor" />
 				</ScreenHeader>
 			}
-			footer={!isBlocked && scanButton}
+			footer={!isBlocked && !link.isScanning && scanButton}
 		>
 			{hasSensor && (
 				<>

@@ -24,7 +24,7 @@ export const LIGHT_PALETTE = {
 	fillSuccess: "#12A06F",
 	fillWarning: "#F0A01B",
 	fillError: "#E5484D",
-	tintSubtle: "#F1EEE9",
+	tintSubtle: "#EAE6DE",
 	tintAction: "#E4ECFC",
 	tintSuccess: "#E1F1EA",
 	tintWarning: "#FAEDD8",

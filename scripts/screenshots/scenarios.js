@@ -141,6 +141,8 @@ export const SCENARIOS = {
 			await capture("second-step", 2000);
 			await press("calibration.stage.second.action");
 			await capture("saved", 2000);
+			await press("common.done");
+			await press("level.calibrate");
 			await press("calibration.reset");
 			await capture("confirmation");
 		},

@@ -19,7 +19,7 @@ export function DirectionPicker({ label, vehicle, source, direction, onChange })
 					isSelected={option === direction}
 					onSelect={() => onChange(option)}
 				>
-					<Drawing viewBox="0 0 110 310" height={104}>
+					<Drawing viewBox="0 0 110 310" height={88}>
 						<VehicleTopShape vehicle={vehicle} />
 						<G
 							transform={`translate(55 186) rotate(${90 * quarterTurnCount}) scale(1.45)`}

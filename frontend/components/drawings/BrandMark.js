@@ -1,15 +1,24 @@
-import { Circle, Path, Rect } from "react-native-svg";
+import { Circle, Rect } from "react-native-svg";
 import { usePalette } from "../../theme/PaletteContext.js";
 import { Drawing } from "./Drawing.js";
 
 export function BrandMark({ size }) {
 	const { fillAction, foregroundOnFill } = usePalette();
-	const strokeProps = { fill: "none", stroke: foregroundOnFill };
+
 	return (
 		<Drawing viewBox="0 0 32 32" width={size} height={size}>
 			<Rect width={32} height={32} rx={8} fill={fillAction} />
-			<Rect x={4} y={11} width={24} height={10} rx={5} strokeWidth={2} {...strokeProps} />
-			<Path d="M11.5 11v10M20.5 11v10" strokeWidth={1} {...strokeProps} />
+			<Rect
+				x={4}
+				y={11}
+				width={24}
+				height={10}
+				rx={5}
+				strokeWidth={2}
+				fill="none"
+				stroke={foregroundOnFill}
+			/>
+
 			<Circle cx={16} cy={16} r={2.7} fill={foregroundOnFill} />
 		</Drawing>
 	);

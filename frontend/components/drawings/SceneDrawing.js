@@ -92,8 +92,8 @@ function BlocksScene() {
 				<VehicleRearShape vehicle={MOTORHOME} />
 			</G>
 			<Rect x={82} y={204} width={46} height={10} rx={3} fill={palette.fillWarning} />
-			<Rect x={76} y={215} width={58} height={10} rx={3} fill={palette.fillAction} />
-			<Stroke d="M44 238L262 194" />
+			<Path d="M76 215h58v4l-58 13z" fill={palette.fillAction} />
+			<Stroke d="M44 240L262 190" />
 			<Stroke
 				d="M54 210v-46M44 175l10-11 10 11"
 				color={palette.foregroundAction}

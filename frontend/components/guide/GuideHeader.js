@@ -14,7 +14,7 @@ export const GuideHeader = memo(function GuideHeader({ guide, entry }) {
 	const stackText = useStackText(guide.vehicle, entry);
 
 	function getSubtitle() {
-		if (guide.wheel === JOCKEY_WHEEL) return t("guide.unhitchFirst");
+		if (guide.wheel === JOCKEY_WHEEL) return null;
 		if (guide.vehicle.mode === "air") return stackText;
 		const blockText = entry.stack.length > 0 ? stackText : t("guide.wedge");
 		return `${blockText} · ${formatLength(guide.targetMm)}`;

@@ -27,13 +27,13 @@ function ProgressBar({ progress }) {
 
 export function GuideReadout({ guide, frame, progress }) {
 	const { t } = useTranslation();
-	const { formatLengthFigure, lengthUnit } = useFormatter();
+	const { formatLengthFigure, units } = useFormatter();
 	const [{ width }, handleLayout] = useLayoutSize({ width: 328 });
 	const figureSize = useIsShortScreen() ? 150 : 210;
 
-	const { icon, titleKey, captionKey } = getGuideMessage(guide, frame);
+	const { icon, titleKey, captionKey } = getGuideMessage(guide, frame, units);
 	const title = t(titleKey);
-	const caption = t(captionKey, { unit: lengthUnit });
+	const caption = t(captionKey);
 	const hasFigure = frame.remainingMm !== null && !frame.isLevel;
 	const figure = hasFigure && formatLengthFigure(Math.abs(frame.remainingMm));
 	useAnnouncement(title, ANNOUNCEMENT_DELAY_MS);

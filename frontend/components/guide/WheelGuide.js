@@ -1,11 +1,14 @@
 import { StatusBar } from "expo-status-bar";
 import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { createGuide, getGuideProgress } from "../../domain/guideFrame.js";
+import { JOCKEY_WHEEL } from "../../domain/wheelGeometry.js";
 import { useGuideFrame } from "../../hooks/useGuideFrame.js";
 import { useIsShortScreen } from "../../hooks/useIsShortScreen.js";
 import { PaletteContext, usePalette } from "../../theme/PaletteContext.js";
 import { GUIDE_PALETTES } from "../../theme/palettes.js";
+import { NoticeBanner } from "../NoticeBanner.js";
 import { ScreenLayout } from "../ScreenLayout.js";
 import { SourceBanner } from "../SourceBanner.js";
 import { GuideDrawing } from "./GuideDrawing.js";
@@ -14,6 +17,7 @@ import { GuideReadout } from "./GuideReadout.js";
 
 /** The live guide of one wheel. Its state colors the whole screen, `footer` included. */
 export function WheelGuide({ measurement, wheel, footer }) {
+	const { t } = useTranslation();
 	const guide = useMemo(() => createGuide(measurement, wheel), [measurement, wheel]);
 	const frame = useGuideFrame(guide);
 	const appPalette = usePalette();
@@ -31,6 +35,9 @@ export function WheelGuide({ measurement, wheel, footer }) {
 				hasStorageBanner={false}
 				contentStyle={styles.content}
 			>
+				{wheel === JOCKEY_WHEEL && frame.state === "approaching" && (
+					<NoticeBanner icon="warning" message={t("guide.unhitchFirst")} />
+				)}
 				<GuideReadout guide={guide} frame={frame} progress={progress} />
 				{frame.state === "noSignal" ? (
 					<SourceBanner />

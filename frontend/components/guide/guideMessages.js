@@ -1,7 +1,8 @@
 import { JOCKEY_WHEEL } from "../../domain/wheelGeometry.js";
 
 /** The icon and translation keys that describe a guide's frame. */
-export function getGuideMessage({ vehicle, wheel }, { state, remainingMm, isLevel }) {
+export function getGuideMessage({ vehicle, wheel }, frame, units) {
+	const { state, remainingMm, isLevel } = frame;
 	if (state === "noSignal") {
 		return {
 			icon: "hand-left",
@@ -13,14 +14,17 @@ export function getGuideMessage({ vehicle, wheel }, { state, remainingMm, isLeve
 		return {
 			icon: "checkmark-circle",
 			titleKey: isLevel ? "level.isLevel" : "guide.stop",
-			captionKey: isLevel ? "guide.levelDetail" : "guide.reached",
+			captionKey: isLevel ? "guide.levelDetail" : `guide.caption.${units}.reached`,
 		};
 	}
 	if (state === "overshoot") {
 		return {
 			icon: "alert-circle",
 			titleKey: "guide.tooFar",
-			captionKey: `guide.overshoot.${vehicle.mode}`,
+			captionKey:
+				vehicle.mode === "air"
+					? `guide.caption.${units}.letAirOut`
+					: `guide.caption.${units}.rollBack`,
 		};
 	}
 	const isDownward = remainingMm < 0;
@@ -28,6 +32,6 @@ export function getGuideMessage({ vehicle, wheel }, { state, remainingMm, isLeve
 	return {
 		icon: isDownward ? "arrow-down-circle" : "arrow-up-circle",
 		titleKey: wheel === JOCKEY_WHEEL ? jockeyKey : `guide.approach.${vehicle.mode}`,
-		captionKey: "guide.toGo",
+		captionKey: `guide.caption.${units}.toGo`,
 	};
 }

@@ -9,44 +9,63 @@ import { WheelCard } from "./WheelCard.js";
 
 /** Above this text scale the cards need the sketch's width too. */
 const MAX_SKETCH_FONT_SCALE = 1.3;
+const FRONT_MARK_HEIGHT = 40;
+
+const LAYOUTS_BY_AXLE_COUNT = {
+	1: { drawingHeight: 200, axles: [["L", "R"]] },
+	2: {
+		drawingHeight: 280,
+		axles: [
+			["FL", "FR"],
+			["RL", "RR"],
+		],
+	},
+};
 
 /** The vehicle from above, with each road wheel's card on its own side. */
 export function PlanSketch({ measurement, summary, onOpenGuide }) {
 	const { t } = useTranslation();
 	const { vehicle, plan } = measurement;
+	const { drawingHeight, axles } = LAYOUTS_BY_AXLE_COUNT[vehicle.axles];
 	const hasSketch = useWindowDimensions().fontScale <= MAX_SKETCH_FONT_SCALE;
 
-	const renderSide = (sideLetter) => (
-		<View style={styles.side}>
-			{plan.entries
-				.filter((entry) => entry.wheel.endsWith(sideLetter))
-				.map((entry) => (
-					<WheelCard key={entry.wheel} {...{ vehicle, entry, summary, onOpenGuide }} />
-				))}
-		</View>
+	const renderCard = (wheel) => (
+		<WheelCard
+			key={wheel}
+			vehicle={vehicle}
+			entry={plan.entries.find((entry) => entry.wheel === wheel)}
+			summary={summary}
+			onOpenGuide={onOpenGuide}
+			width={hasSketch ? "38%" : "49%"}
+		/>
 	);
 
 	return (
-		<View style={styles.row}>
-			{renderSide("L")}
+		<View style={[styles.plan, { minHeight: drawingHeight + FRONT_MARK_HEIGHT }]}>
 			{hasSketch && (
-				<View aria-hidden style={styles.sketch}>
+				<View aria-hidden style={[StyleSheet.absoluteFill, styles.sketch]}>
 					<Icon name="triangle" tone="action" size={16} />
-					<SectionLabel align="center" allowFontScaling={false}>
-						{t("sides.front")}
-					</SectionLabel>
-					<Drawing viewBox="0 0 110 310" height={vehicle.axles === 1 ? 200 : 270}>
+					<SectionLabel allowFontScaling={false}>{t("sides.front")}</SectionLabel>
+					<Drawing viewBox="0 0 110 310" width="23%" height={drawingHeight}>
 						<VehicleTopShape vehicle={vehicle} raisedWheels={summary.guidedWheels} />
 					</Drawing>
 				</View>
 			)}
-			{renderSide("R")}
+			{axles.map((wheels) => (
+				<View key={wheels[0]} style={styles.axle}>
+					{wheels.map(renderCard)}
+				</View>
+			))}
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	row: { flexGrow: 1, flexDirection: "row", gap: SPACING.xs },
-	side: { flex: 1, justifyContent: "space-evenly", gap: SPACING.md },
-	sketch: { width: "24%", alignItems: "center", justifyContent: "center", gap: 2 },
+	plan: { flexGrow: 1, justifyContent: "space-evenly", gap: SPACING.md },
+	axle: {
+		flexDirection: "row",
+		alignItems: "flex-start",
+		justifyContent: "space-between",
+	},
+	sketch: { alignItems: "center", justifyContent: "center", gap: 2 },
 });

@@ -1,7 +1,9 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { MAX_LIFT_MM } from "../../domain/blockPlan.js";
 import { useAnnouncement } from "../../hooks/useAnnouncement.js";
 import { useFormatter } from "../../hooks/useFormatter.js";
+import { ROUTES } from "../../navigation/routes.js";
 import { ListGroup } from "../ListGroup.js";
 import { ListRow } from "../ListRow.js";
 
@@ -22,9 +24,12 @@ const OUTCOME_APPEARANCES = {
 
 export function PlanSummary({ vehicle, summary }) {
 	const { t } = useTranslation();
+	const navigation = useNavigation();
 	const { formatAngle, formatLength } = useFormatter();
 	const { outcome, residualDeg } = summary;
-	const title = t(`plan.outcome.${outcome}.title`);
+	const levelsSidesOnly =
+		vehicle.type === "caravan" && ["blocks", "air"].includes(outcome);
+	const title = t(levelsSidesOnly ? "plan.sideLevel" : `plan.outcome.${outcome}.title`);
 	useAnnouncement(title, ANNOUNCEMENT_DELAY_MS);
 
 	return (
@@ -39,6 +44,16 @@ export function PlanSummary({ vehicle, summary }) {
 					),
 				})}
 			/>
+			{outcome === "noBlocks" && (
+				<ListRow
+					icon="add"
+					title={t("blocks.add")}
+					titleTone="action"
+					onPress={() =>
+						navigation.navigate(ROUTES.vehicleEditor, { vehicleId: vehicle.id })
+					}
+				/>
+			)}
 		</ListGroup>
 	);
 }

@@ -25,12 +25,12 @@ function RemainderChip({ entry }) {
 	return <StatusChip icon="warning" tone="warning" title={title} />;
 }
 
-export function WheelCard({ vehicle, entry, summary, onOpenGuide }) {
+export function WheelCard({ vehicle, entry, summary, onOpenGuide, width }) {
 	const { t } = useTranslation();
 	const stackText = useStackText(vehicle, entry);
 
 	return (
-		<ContentPanel testID={`wheel-${entry.wheel}`} style={styles.card}>
+		<ContentPanel testID={`wheel-${entry.wheel}`} style={[styles.card, { width }]}>
 			<SectionLabel role="heading">{t(`wheels.${entry.wheel}`)}</SectionLabel>
 			<LengthFigure lengthMm={entry.liftMm} />
 			<AppText variant="captionStrong">{stackText}</AppText>

@@ -5,6 +5,7 @@ import { useSensorStore } from "../../hooks/useStores.js";
 import { usePalette } from "../../theme/PaletteContext.js";
 import { SceneDrawing } from "../drawings/SceneDrawing.js";
 import { ListGroup } from "../ListGroup.js";
+import { ListRow } from "../ListRow.js";
 import { StatePanel } from "../StatePanel.js";
 import { SensorRow } from "./SensorRow.js";
 import { SignalBars } from "./SignalBars.js";
@@ -32,6 +33,13 @@ export function NearbySensorList({ onConnect }) {
 						/>
 					);
 				})}
+				{link.isScanning && (
+					<ListRow
+						title={t("sensors.scanning")}
+						titleTone="subtle"
+						trailing={<ActivityIndicator color={foregroundAction} />}
+					/>
+				)}
 			</ListGroup>
 		);
 	}

@@ -22,5 +22,6 @@ export function getConditionIcon({ condition, isDay }) {
 }
 
 export function getConditionTone(observation) {
+	if (["cloudy", "fog", "unknown"].includes(observation.condition)) return "subtle";
 	return getConditionIcon(observation).includes("sunny") ? "warning" : "action";
 }
