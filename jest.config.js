@@ -11,8 +11,11 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 const sharedOptions = {
+	transform: { "\\.mjs$": "babel-jest" },
 	transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
 };
+
+const nodeOptions = { ...sharedOptions, transform: { "\\.m?js$": "babel-jest" } };
 
 function createPhoneProject(platform) {
 	return {
@@ -31,7 +34,7 @@ export default {
 	testTimeout: 60_000,
 	projects: [
 		{
-			...sharedOptions,
+			...nodeOptions,
 			displayName: "node",
 			testMatch: [
 				"<rootDir>/{backend,dev}/**/*.test.js",
@@ -41,7 +44,7 @@ export default {
 		createPhoneProject("ios"),
 		createPhoneProject("android"),
 		{
-			...sharedOptions,
+			...nodeOptions,
 			displayName: "build",
 			testMatch: ["<rootDir>/tests/{build,browser}/**/*.test.js"],
 		},

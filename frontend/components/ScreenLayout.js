@@ -12,7 +12,11 @@ export function ScreenFrame({ header, footer, hasStorageBanner = true, children 
 	const insetStyle = { paddingTop: insets.top, paddingBottom: insets.bottom };
 
 	return (
-		<KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor }]}>
+		<KeyboardAvoidingView
+			testID="screen"
+			behavior="padding"
+			style={[styles.fill, { backgroundColor }]}
+		>
 			<View style={[styles.fill, insetStyle]}>
 				<View style={styles.header}>
 					{header}

@@ -27,7 +27,8 @@ const STATUS_ICONS = {
 function getCaptionKey(axis, angleDeg, status) {
 	if (status === "subtle") return "level.noReading";
 	if (status === "success") return "level.isLevel";
-	return `level.low.${getLowSide(axis, angleDeg)}`;
+	const lowSide = getLowSide(axis, angleDeg);
+	return `level.low.${lowSide}`;
 }
 
 /** One axis of the tilt that `selectTilt` picks from the reading store. */
