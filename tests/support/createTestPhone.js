@@ -7,6 +7,7 @@ import { createPassiveServices } from "../../dev/passiveServices.js";
 import { ZERO_TILT } from "../../frontend/domain/tilt.js";
 import { createSensorConnection } from "../../frontend/services/bluetooth/sensorConnection.js";
 import { createFeedbackPlayer } from "../../frontend/services/feedbackPlayer.js";
+import { encodeRecords } from "./vehicleFixtures.js";
 
 const DEFAULT_LOCALE = {
 	languageTags: ["en-GB"],
@@ -29,15 +30,6 @@ function createRecordingAudio() {
 	return audio;
 }
 
-function encodeRecords(records) {
-	return Object.fromEntries(
-		Object.entries(records).map(([key, data]) => [
-			key,
-			JSON.stringify({ version: 1, data }),
-		]),
-	);
-}
-
 /**
  * The fakes of one phone, which outlive a relaunch. Assign `tilt`, `sensorTilt` (null
  * follows `tilt`) or `motionMode` to change what it measures.
@@ -47,9 +39,10 @@ export function createTestPhone({
 	rawValues = {},
 	tilt = ZERO_TILT,
 	locale,
+	createMethod = jest.fn,
 } = {}) {
 	const appStateListeners = new Set();
-	const { haptics, ...passiveServices } = createPassiveServices(jest.fn);
+	const { haptics, ...passiveServices } = createPassiveServices(createMethod);
 	const phone = {
 		...passiveServices,
 		tilt,

@@ -3,6 +3,7 @@ import { once } from "node:events";
 import getPort from "get-port";
 import waitOn from "wait-on";
 import { launchChromium } from "./launchChromium.js";
+import { encodeRecords } from "./vehicleFixtures.js";
 
 const STARTUP_TIMEOUT_MS = 240_000;
 const ACTION_TIMEOUT_MS = 20_000;
@@ -49,7 +50,11 @@ export async function startPreview(expoArguments = []) {
  */
 export async function openPreviewPage(browser, url, options = {}) {
 	const { records = {}, rawValues = {}, controls = {}, ...contextOptions } = options;
+	const localStorage = Object.entries({ ...encodeRecords(records), ...rawValues }).map(
+		([name, value]) => ({ name, value }),
+	);
 	const context = await browser.newContext({
+		storageState: { origins: [{ origin: url, localStorage }] },
 		locale: "en-GB",
 		timezoneId: "Europe/London",
 		viewport: { width: 390, height: 844 },
@@ -58,19 +63,12 @@ export async function openPreviewPage(browser, url, options = {}) {
 	const page = await context.newPage();
 	page.setDefaultTimeout(ACTION_TIMEOUT_MS);
 	page.setDefaultNavigationTimeout(STARTUP_TIMEOUT_MS);
-	await page.addInitScript(seedStorage, { records, rawValues, controls });
+	const simulatorState = JSON.stringify({ state: controls, version: 0 });
+	await page.addInitScript(
+		`sessionStorage.simulator ??= ${JSON.stringify(simulatorState)}`,
+	);
 	await page.goto(url);
 	return page;
-}
-
-/** Runs in the browser. */
-function seedStorage({ records, rawValues, controls }) {
-	if (sessionStorage.getItem("simulator")) return;
-	sessionStorage.setItem("simulator", JSON.stringify({ state: controls, version: 0 }));
-	for (const [key, data] of Object.entries(records)) {
-		localStorage.setItem(key, JSON.stringify({ version: 1, data }));
-	}
-	Object.assign(localStorage, rawValues);
 }
 
 export function setSimulatorControls(page, changes) {

@@ -89,3 +89,13 @@ export function createPairedRecords(vehicles, device, settings = {}) {
 		sensors: [{ id, name, lastConnectedAt: COMMON_FIELDS.createdAt, isLastUsed: true }],
 	};
 }
+
+/** The stored strings of `records`, by key. */
+export function encodeRecords(records) {
+	return Object.fromEntries(
+		Object.entries(records).map(([key, data]) => [
+			key,
+			JSON.stringify({ version: 1, data }),
+		]),
+	);
+}
