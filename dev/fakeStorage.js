@@ -1,11 +1,21 @@
+async function waitForDelay(delayMs) {
+	if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
+}
+
 /**
  * An in-memory AsyncStorage. `values` is its contents. Setting `faults.read`,
- * `faults.write` or `faults.remove` makes those calls reject, and `writeDelayMs` slows
- * every write.
+ * `faults.write` or `faults.remove` makes those calls reject, and `faults.readDelayMs`
+ * and `faults.writeDelayMs` slow them.
  */
 export function createFakeStorage(initialValues = {}) {
 	const values = new Map(Object.entries(initialValues));
-	const faults = { read: false, write: false, remove: false, writeDelayMs: 0 };
+	const faults = {
+		read: false,
+		write: false,
+		remove: false,
+		readDelayMs: 0,
+		writeDelayMs: 0,
+	};
 
 	function throwOnFault(operation) {
 		if (faults[operation]) throw new Error(`Simulated storage fault: ${operation}`);
@@ -16,6 +26,7 @@ export function createFakeStorage(initialValues = {}) {
 		faults,
 		async getAllKeys() {
 			throwOnFault("read");
+			await waitForDelay(faults.readDelayMs);
 			return [...values.keys()];
 		},
 		async multiGet(keys) {
@@ -23,9 +34,7 @@ export function createFakeStorage(initialValues = {}) {
 		},
 		async setItem(key, value) {
 			throwOnFault("write");
-			if (faults.writeDelayMs > 0) {
-				await new Promise((resolve) => setTimeout(resolve, faults.writeDelayMs));
-			}
+			await waitForDelay(faults.writeDelayMs);
 			values.set(key, value);
 		},
 		async removeItem(key) {

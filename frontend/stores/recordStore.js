@@ -3,6 +3,7 @@ import { createStore } from "zustand/vanilla";
 
 const FORMAT_VERSION = 1;
 const SET_ASIDE_PREFIX = "setAside/";
+const READ_TIMEOUT_MS = 10_000;
 
 const envelopeSchema = z.object({ version: z.int(), data: z.unknown() });
 
@@ -14,6 +15,21 @@ function decodeRecord(rawValue, schema) {
 	} catch {
 		return { problem: "corrupt" };
 	}
+}
+
+/** Resolves to every `[key, rawValue]`. The timeout keeps start-up from hanging. */
+function readEntries(storage) {
+	return new Promise((resolve, reject) => {
+		const timeoutId = setTimeout(
+			() => reject(new Error(`Storage read exceeded ${READ_TIMEOUT_MS} ms`)),
+			READ_TIMEOUT_MS,
+		);
+		storage
+			.getAllKeys()
+			.then((keys) => storage.multiGet(keys))
+			.then(resolve, reject)
+			.finally(() => clearTimeout(timeoutId));
+	});
 }
 
 /**
@@ -35,7 +51,8 @@ export function createRecordStore({ storage, schemas, createId }) {
 		return result;
 	}
 
-	async function setAside(key) {
+	async function setAsideIfUnreadable(key) {
+		if (!unreadableValues.has(key)) return;
 		const backupKey = `${SET_ASIDE_PREFIX}${key}/${createId()}`;
 		await storage.setItem(backupKey, unreadableValues.get(key));
 		await storage.removeItem(key);
@@ -45,7 +62,7 @@ export function createRecordStore({ storage, schemas, createId }) {
 	async function writePendingValues() {
 		if (!isLoaded) throw new Error("Cannot write records before loadRecords succeeds");
 		for (const [key, value] of [...pendingValues]) {
-			if (unreadableValues.has(key)) await setAside(key);
+			await setAsideIfUnreadable(key);
 			await (value === null ? storage.removeItem(key) : storage.setItem(key, value));
 			if (pendingValues.get(key) === value) pendingValues.delete(key);
 		}
@@ -61,10 +78,11 @@ export function createRecordStore({ storage, schemas, createId }) {
 			const recordsByKind = Object.fromEntries(
 				Object.keys(schemas).map((kind) => [kind, []]),
 			);
-			const entries = await storage.multiGet(await storage.getAllKeys());
-			for (const [key, rawValue] of entries) {
+			isLoaded = false;
+			for (const [key, rawValue] of await readEntries(storage)) {
 				const [kind] = key.split("/");
-				if (!Object.hasOwn(schemas, kind)) continue;
+				// iOS lists a key without a value if the app was killed while removing it.
+				if (rawValue === null || !Object.hasOwn(schemas, kind)) continue;
 
 				const { data, problem } = decodeRecord(rawValue, schemas[kind]);
 				if (!problem) {
@@ -74,7 +92,7 @@ export function createRecordStore({ storage, schemas, createId }) {
 				set({ loadProblem: problem });
 				unreadableValues.set(key, rawValue);
 				// On failure the key stays in unreadableValues, which guards later writes.
-				if (problem === "corrupt") await setAside(key).catch(() => {});
+				if (problem === "corrupt") enqueue(() => setAsideIfUnreadable(key));
 			}
 			isLoaded = true;
 			return recordsByKind;
