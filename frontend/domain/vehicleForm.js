@@ -21,6 +21,11 @@ function getComparisonKey(text) {
 	return normalizeText(text).toLowerCase();
 }
 
+/** Ignores case, outer spaces and repeated spaces. */
+export function isDuplicateText(text, existingTexts) {
+	return existingTexts.map(getComparisonKey).includes(getComparisonKey(text));
+}
+
 /** Each reader returns the parsed value and reports an invalid one to `context`. */
 function createFieldReaders(context) {
 	function report(path, code) {
@@ -31,9 +36,7 @@ function createFieldReaders(context) {
 		const value = normalizeText(text);
 		if (value === "") report([field], "required");
 		else if ([...value].length > limits.max) report([field], "tooLong");
-		else if (existingTexts.map(getComparisonKey).includes(getComparisonKey(value))) {
-			report([field], "duplicate");
-		}
+		else if (isDuplicateText(value, existingTexts)) report([field], "duplicate");
 		return value;
 	}
 

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { PAD_PRESET, RAMP_PRESETS } from "../../domain/vehicle.js";
+import { isDuplicateText } from "../../domain/vehicleForm.js";
 import { AppText } from "../AppText.js";
 import { Icon } from "../Icon.js";
 import { ListGroup } from "../ListGroup.js";
@@ -22,7 +23,7 @@ export function BlockPresetList({ existingLabels, onSelectPreset, onSelectCustom
 			</ListGroup>
 			<ListGroup>
 				{presets
-					.filter((preset) => !existingLabels.includes(preset.label))
+					.filter((preset) => !isDuplicateText(preset.label, existingLabels))
 					.map((preset) => (
 						<BlockRow
 							key={preset.label}
