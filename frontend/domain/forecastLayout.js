@@ -41,11 +41,12 @@ function selectTemperatureMarks(columns) {
 		findExtremeColumn(columns, "tempC", Math.min),
 		columns.find((column) => column.tempC !== null),
 	].filter(Boolean);
-	return candidates.filter((column, index) =>
-		candidates
-			.slice(0, index)
-			.every((other) => Math.abs(other.x - column.x) >= TEMP_LABEL_SPACING),
-	);
+	const marks = [];
+	for (const column of candidates) {
+		const hasRoom = marks.every(({ x }) => Math.abs(x - column.x) >= TEMP_LABEL_SPACING);
+		if (hasRoom) marks.push(column);
+	}
+	return marks;
 }
 
 /** Consecutive night hours as `{ startX, endX }` spans. */
