@@ -45,6 +45,12 @@ export function createFormatter({ t, localeTag, units, uses24HourClock }) {
 		return formatNumber(value, isMetric ? 0 : 2, 0, useGrouping);
 	}
 
+	/** Rain below the last shown digit is rounded up, so that only a dry hour reads 0. */
+	function formatRainFigure(rainMm) {
+		const [amount, digits] = isMetric ? [rainMm, 1] : [rainMm / MM_PER_INCH, 2];
+		return formatNumber(amount > 0 ? Math.max(amount, 10 ** -digits) : 0, digits);
+	}
+
 	function formatAngle(angleDeg) {
 		return `${formatNumber(angleDeg, 1, 1)}°`;
 	}
@@ -99,11 +105,7 @@ export function createFormatter({ t, localeTag, units, uses24HourClock }) {
 				formatNumber(speedMs * (isMetric ? KMH_PER_MS : MPH_PER_MS)),
 				t(isMetric ? "units.kilometresPerHour" : "units.milesPerHour"),
 			),
-		formatRain: (rainMm) =>
-			formatQuantity(
-				isMetric ? formatNumber(rainMm, 1) : formatNumber(rainMm / MM_PER_INCH, 2),
-				lengthUnit,
-			),
+		formatRain: (rainMm) => formatQuantity(formatRainFigure(rainMm), lengthUnit),
 		formatTime: (timeMs, timeZone) => formatDate(timeMs, { ...TIME_OPTIONS, timeZone }),
 
 		/** The time of day in the phone's zone, with the date unless it is today. */
@@ -116,6 +118,7 @@ export function createFormatter({ t, localeTag, units, uses24HourClock }) {
 	};
 }
 
+/** `hour12: true` would format 12:05 as 0:05 in a locale whose own clock has 24 hours. */
 function getClockOptions(uses24HourClock) {
-	return uses24HourClock ? { hourCycle: "h23" } : { hour12: true };
+	return { hourCycle: uses24HourClock ? "h23" : "h12" };
 }
