@@ -1,40 +1,38 @@
-import { useEffect, useState } from "react";
-import { Animated, Easing, StyleSheet } from "react-native";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState } from "react";
+import { Animated, StyleSheet } from "react-native";
 import { Circle, Path } from "react-native-svg";
 import { GAUGE_RADII, getBubblePosition } from "../../domain/bubblePosition.js";
-import { useReducedMotion } from "../../hooks/useReducedMotion.js";
 import { useStores } from "../../hooks/useStores.js";
 import { usePalette } from "../../theme/PaletteContext.js";
 import { Drawing } from "../drawings/Drawing.js";
 
-/** Bridges the gap between two samples of the slowest source. */
-const GLIDE_DURATION_MS = 100;
 const HALO_SCALE = 1.3;
 
 /** Follows every sample on the native driver, without rendering. */
 export function Bubble({ gaugeRadius, toleranceDeg, color }) {
 	const { readingStore } = useStores();
 	const { foregroundOnFill } = usePalette();
-	const isMotionReduced = useReducedMotion();
 	const [position] = useState(() => new Animated.ValueXY());
 
-	useEffect(() => {
-		function moveBubble({ held, tilt }, duration) {
-			if (!held && !tilt) return;
-			const { x, y } = getBubblePosition(held?.tilt ?? tilt, toleranceDeg);
-			Animated.timing(position, {
-				toValue: { x: x * gaugeRadius, y: y * gaugeRadius },
-				duration,
-				easing: Easing.linear,
-				isInteraction: false,
-				useNativeDriver: true,
-			}).start();
-		}
-		moveBubble(readingStore.getState(), 0);
-		return readingStore.subscribe((reading) =>
-			moveBubble(reading, isMotionReduced ? 0 : GLIDE_DURATION_MS),
-		);
-	}, [readingStore, position, gaugeRadius, toleranceDeg, isMotionReduced]);
+	useFocusEffect(
+		useCallback(() => {
+			function moveBubble({ held, tilt }) {
+				if (!held && !tilt) return;
+				const { x, y } = getBubblePosition(held?.tilt ?? tilt, toleranceDeg);
+				// A native animation with a duration does not move in its first frame, so it
+				// would stall when restarted on every frame. `tilt` is already smoothed.
+				Animated.timing(position, {
+					toValue: { x: x * gaugeRadius, y: y * gaugeRadius },
+					duration: 0,
+					isInteraction: false,
+					useNativeDriver: true,
+				}).start();
+			}
+			moveBubble(readingStore.getState());
+			return readingStore.subscribe(moveBubble);
+		}, [readingStore, position, gaugeRadius, toleranceDeg]),
+	);
 
 	const size = 2 * GAUGE_RADII.bubble * HALO_SCALE * gaugeRadius;
 	return (
