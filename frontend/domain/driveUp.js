@@ -1,4 +1,9 @@
-import { getAngleStatus, isPlausibleTilt, isWithinTolerance } from "./tilt.js";
+import {
+	getAngleStatus,
+	isFiniteTilt,
+	isPlausibleTilt,
+	isWithinTolerance,
+} from "./tilt.js";
 import {
 	JOCKEY_WHEEL,
 	calculateDropPlane,
@@ -18,10 +23,6 @@ function getEntry(plan, wheel) {
 	const entry = plan.entries.find((candidate) => candidate.wheel === wheel);
 	if (!entry) throw new RangeError(`plan has no entry for wheel=${wheel}`);
 	return entry;
-}
-
-function isFiniteTilt(tilt) {
-	return Number.isFinite(tilt?.pitchDeg) && Number.isFinite(tilt?.rollDeg);
 }
 
 function needsLevelling({ vehicle, plan, baselineTilt }) {

@@ -133,6 +133,26 @@ describe("getGuidedWheels", () => {
 			["R"],
 		],
 		["lists only the jockey wheel without roll", JOCKEY_GUIDE, ["jockey"]],
+		[
+			"omits a caravan's wedge when the roll is within tolerance",
+			createGuide(createCaravan([RAMPS]), 2, 0.3),
+			["jockey"],
+		],
+		[
+			"keeps a caravan's planned block when the roll is within tolerance",
+			createGuide(createCaravan([createBlock("a", 1, [10])]), 2, 0.3),
+			["R", "jockey"],
+		],
+		[
+			"keeps a caravan's wedge when the roll is outside tolerance",
+			createGuide(createCaravan([]), 2, 0.4),
+			["R", "jockey"],
+		],
+		[
+			"keeps a motorhome's wedges when the roll is within tolerance",
+			createGuide(createMotorhome([]), 1, 0),
+			["FL", "FR"],
+		],
 		["lists the low wheel when no block fits", NO_BLOCK_GUIDE, ["R"]],
 		["is empty within tolerance", LEVEL_GUIDE, []],
 		["is empty when too steep", STEEP_GUIDE, []],

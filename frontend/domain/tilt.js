@@ -54,6 +54,10 @@ export function isWithinTolerance(tilt, toleranceDeg) {
 	return getTiltStatus(tilt, toleranceDeg) === "success";
 }
 
+export function isFiniteTilt(tilt) {
+	return Number.isFinite(tilt?.pitchDeg) && Number.isFinite(tilt?.rollDeg);
+}
+
 export function isPlausibleTilt(tilt) {
 	return getLargestAngleDeg(tilt) <= MAX_PLAUSIBLE_DEG;
 }

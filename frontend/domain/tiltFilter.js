@@ -20,8 +20,8 @@ function getMotion(averages, elapsedMs) {
 
 /**
  * A moving average over time, not over a sample count. `addSample` returns `tilt` (the
- * 0.5 s average), `meanTilt` (the 1 s average) and `motion`: "moving", "steady", or
- * "unknown" during the first second.
+ * 0.5 s average), `delayedTilt` (that average 0.5 s ago), `meanTilt` (the 1 s average)
+ * and `motion`: "moving", "steady", or "unknown" during the first second.
  */
 export function createTiltFilter() {
 	let samples = [];
@@ -39,6 +39,7 @@ export function createTiltFilter() {
 
 		return {
 			tilt,
+			delayedTilt: selectRecent(averages, AVERAGE_WINDOW_MS)[0],
 			meanTilt: getMeanTilt(samples),
 			motion: getMotion(averages, timeMs - startTimeMs),
 		};

@@ -3,6 +3,7 @@ import { applyCalibration } from "../domain/calibration.js";
 import {
 	getDisplayedAngleDeg,
 	getTiltDifferenceDeg,
+	isFiniteTilt,
 	isPlausibleTilt,
 } from "../domain/tilt.js";
 import { createTiltFilter } from "../domain/tiltFilter.js";
@@ -10,7 +11,7 @@ import { createTiltFilter } from "../domain/tiltFilter.js";
 const STALE_TIMEOUT_MS = 1000;
 /** A smaller drift of the steady reading does not trigger a new plan. */
 const STEADY_UPDATE_DEG = 0.04;
-/** After this long without sampling, the vehicle may be on another pitch. */
+/** After this long without samples, the vehicle may be on another pitch. */
 const STEADY_EXPIRY_MS = 120_000;
 
 const NO_READING = { tilt: null, meanTilt: null, displayedTilt: null, motion: "unknown" };
@@ -24,10 +25,16 @@ function getDisplayedTilt(tilt, previousTilt) {
 	return isUnchanged ? previousTilt : { pitchDeg, rollDeg };
 }
 
-function getSteadyTilt({ motion, meanTilt }, previousTilt) {
+/**
+ * The first samples of a movement shift `meanTilt` while `motion` is still "steady", so
+ * `delayedTilt` must confirm a change.
+ */
+function getSteadyTilt({ motion, meanTilt, delayedTilt }, previousTilt) {
 	const hasChanged =
 		previousTilt === null ||
-		getTiltDifferenceDeg(meanTilt, previousTilt) >= STEADY_UPDATE_DEG;
+		[meanTilt, delayedTilt].every(
+			(tilt) => getTiltDifferenceDeg(tilt, previousTilt) >= STEADY_UPDATE_DEG,
+		);
 	return motion === "steady" && hasChanged ? meanTilt : previousTilt;
 }
 
@@ -43,7 +50,7 @@ export function selectShownTilt(state) {
 export function createReadingStore() {
 	let filter = createTiltFilter();
 	let staleTimeoutId = null;
-	let stoppedAtMs = Date.now();
+	let lastSampleAtMs = Date.now();
 
 	return createStore((set, get) => {
 		function clearReading(signal) {
@@ -51,9 +58,20 @@ export function createReadingStore() {
 			set({ ...NO_READING, signal });
 		}
 
+		function expireSteadyTilt() {
+			if (Date.now() - lastSampleAtMs >= STEADY_EXPIRY_MS) set({ steadyTilt: null });
+		}
+
+		/** Repeats while the source is silent, so that the steady reading expires too. */
+		function handleStaleTimeout() {
+			restartStaleTimeout();
+			if (get().signal !== "stale") clearReading("stale");
+			expireSteadyTilt();
+		}
+
 		function restartStaleTimeout() {
 			clearTimeout(staleTimeoutId);
-			staleTimeoutId = setTimeout(() => clearReading("stale"), STALE_TIMEOUT_MS);
+			staleTimeoutId = setTimeout(handleStaleTimeout, STALE_TIMEOUT_MS);
 		}
 
 		return {
@@ -64,19 +82,19 @@ export function createReadingStore() {
 			held: null,
 
 			startReading() {
-				if (Date.now() - stoppedAtMs > STEADY_EXPIRY_MS) set({ steadyTilt: null });
+				expireSteadyTilt();
 				restartStaleTimeout();
 			},
 
 			stopReading(signal = "waiting") {
-				stoppedAtMs = Date.now();
 				clearTimeout(staleTimeoutId);
 				clearReading(signal);
 			},
 
 			addSample(deviceTilt, calibration) {
+				if (!isFiniteTilt(deviceTilt)) return;
 				const sampleTilt = applyCalibration(deviceTilt, calibration);
-				if (![sampleTilt.pitchDeg, sampleTilt.rollDeg].every(Number.isFinite)) return;
+				lastSampleAtMs = Date.now();
 				restartStaleTimeout();
 				// Judged before averaging: +179° and −179° would average to level.
 				if (!isPlausibleTilt(sampleTilt)) {
@@ -84,10 +102,13 @@ export function createReadingStore() {
 					return;
 				}
 				const reading = filter.addSample(sampleTilt, performance.now());
+				const { tilt, meanTilt, motion } = reading;
 				set({
-					...reading,
+					tilt,
+					meanTilt,
+					motion,
 					signal: "live",
-					displayedTilt: getDisplayedTilt(reading.tilt, get().displayedTilt),
+					displayedTilt: getDisplayedTilt(tilt, get().displayedTilt),
 					steadyTilt: getSteadyTilt(reading, get().steadyTilt),
 				});
 			},
