@@ -5,6 +5,7 @@ import {
 	getTargetMm,
 	isAtHeight,
 } from "./driveUp.js";
+import { isWithinTolerance } from "./tilt.js";
 
 /** The figure keeps its value until the height differs from it by this much. */
 const FIGURE_DEAD_BAND_MM = 0.75;
@@ -40,7 +41,9 @@ export function getGuideFrame(guide, { tilt, displayedTilt }, previousFrame) {
 		previousState: previousFrame?.state,
 	});
 	const wasAtHeight = previousFrame?.state === "reached" && !previousFrame.isLevel;
-	const isLevel = state === "reached" && !isAtHeight(remainingMm, wasAtHeight);
+	const isLevel =
+		isWithinTolerance(displayedTilt, guide.vehicle.toleranceDeg) &&
+		!isAtHeight(remainingMm, wasAtHeight);
 	return { state, remainingMm, isLevel };
 }
 
