@@ -1,9 +1,20 @@
+import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useRef } from "react";
 import { getLevelFeedback } from "../domain/levelFeedback.js";
 import { useFeedbackSubscription } from "./useFeedbackSubscription.js";
 
 export function useLevelFeedback(toleranceDeg) {
 	const isArmedRef = useRef(false);
+
+	// Level that was reached on another screen is not confirmed again on return.
+	useFocusEffect(
+		useCallback(
+			() => () => {
+				isArmedRef.current = false;
+			},
+			[],
+		),
+	);
 
 	useFeedbackSubscription(
 		useCallback(
