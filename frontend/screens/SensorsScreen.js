@@ -24,6 +24,7 @@ export function SensorsScreen({ navigation }) {
 	const { sensors, link, startScan, stopScan, pairSensor } = useSensorStore();
 	const hasSensor = Boolean(useSensorStore(selectLastUsedSensor));
 	const isBlocked = isBluetoothBlocked(link.availability);
+	const isPoweredOff = link.availability === "poweredOff";
 
 	useFocusEffect(
 		useCallback(() => {
@@ -32,12 +33,20 @@ export function SensorsScreen({ navigation }) {
 		}, [startScan, stopScan]),
 	);
 
+	// A scan that is requested while Bluetooth is off starts when it is switched on.
+	useFocusEffect(
+		useCallback(() => {
+			if (isPoweredOff) startScan();
+		}, [isPoweredOff, startScan]),
+	);
+
 	async function handleConnect(device) {
 		const isFirstPairing = !sensors.some(({ id }) => id === device.id);
 		const isPaired = await pairSensor(device);
-		if (isPaired && isFirstPairing && navigation.isFocused()) {
-			navigation.replace(ROUTES.calibration);
-		}
+		// Once the user has left, a guide may be running, and a change of source ends it.
+		if (!isPaired || !navigation.isFocused()) return;
+		updateSettings({ preferredSource: "sensor" });
+		if (isFirstPairing) navigation.replace(ROUTES.calibration);
 	}
 
 	const scanButton = (

@@ -26,6 +26,14 @@ export function createSensorStore({ records, settingsStore, sensorConnection }) 
 			saveSensors([{ id, name, lastConnectedAt, isLastUsed: true }, ...otherSensors]);
 		}
 
+		/** Cancels any pairing and links to the last-used sensor, if there is one. */
+		function resetLink() {
+			set({ pairing: null });
+			sensorConnection.disconnect();
+			const sensor = selectLastUsedSensor(get());
+			if (sensor) sensorConnection.reconnect(sensor.id);
+		}
+
 		return {
 			sensors: [],
 			link: sensorConnection.getState(),
@@ -35,10 +43,8 @@ export function createSensorStore({ records, settingsStore, sensorConnection }) 
 			pairing: null,
 
 			hydrate(sensors = []) {
-				sensorConnection.disconnect();
-				set({ sensors, pairing: null });
-				const sensor = selectLastUsedSensor(get());
-				if (sensor) sensorConnection.reconnect(sensor.id);
+				set({ sensors });
+				resetLink();
 			},
 
 			handleLinkChange(link) {
@@ -54,7 +60,7 @@ export function createSensorStore({ records, settingsStore, sensorConnection }) 
 				if (hasConnected && !pairing?.isPending && sensor) saveAsLastUsed(sensor);
 			},
 
-			/** Resolves to whether `device` is now connected and the active source. */
+			/** Resolves to whether `device` is now connected and the last-used sensor. */
 			async pairSensor(device) {
 				const pairing = { id: device.id, isPending: true, error: null };
 				set({ pairing });
@@ -64,7 +70,6 @@ export function createSensorStore({ records, settingsStore, sensorConnection }) 
 				if (isPaired) {
 					set({ pairing: null });
 					saveAsLastUsed(device);
-					settingsStore.getState().updateSettings({ preferredSource: "sensor" });
 				} else {
 					const error = sensorConnection.getState().error ?? "refused";
 					set({ pairing: { id: device.id, isPending: false, error } });
@@ -74,11 +79,11 @@ export function createSensorStore({ records, settingsStore, sensorConnection }) 
 
 			forgetSensor(id) {
 				const wasLastUsed = selectLastUsedSensor(get())?.id === id;
+				const isBeingPaired = get().pairing?.id === id && get().pairing.isPending;
 				saveSensors(get().sensors.filter((sensor) => sensor.id !== id));
-				if (!wasLastUsed) return;
-				set({ pairing: null });
-				sensorConnection.disconnect();
-				settingsStore.getState().updateSettings({ preferredSource: "phone" });
+				if (wasLastUsed || isBeingPaired) resetLink();
+				if (wasLastUsed)
+					settingsStore.getState().updateSettings({ preferredSource: "phone" });
 			},
 
 			startScan() {
