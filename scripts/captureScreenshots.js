@@ -2,32 +2,36 @@ import { readFileSync } from "node:fs";
 import { parseArgs } from "node:util";
 import { createInstance } from "i18next";
 import { setSimulatorControls, startPreview } from "../tests/support/preview.js";
+import { findLayoutFaults } from "./screenshots/findLayoutFaults.js";
 import { SCENARIOS } from "./screenshots/scenarios.js";
 
 /** Covers the 0.5 s moving average and any transition. */
 const SETTLE_DURATION_MS = 700;
+const PAGE_COUNT = 4;
 const ROLES = ["button", "radio", "switch"];
 
 const { values: options } = parseArgs({
 	options: {
-		language: { type: "string", default: "en" },
+		language: { type: "string", multiple: true, default: ["en"] },
 		scenario: { type: "string", multiple: true, default: Object.keys(SCENARIOS) },
 		size: { type: "string", multiple: true, default: ["390x844", "360x640"] },
 		theme: { type: "string", multiple: true, default: ["light", "dark"] },
 	},
 });
 
-const translation = JSON.parse(
-	readFileSync(`frontend/locales/${options.language}/ui.json`, "utf8"),
-);
-/** Text that is not a translation key is returned unchanged. */
-const translate = await createInstance().init({
-	lng: options.language,
-	resources: { [options.language]: { translation } },
-	nsSeparator: false,
-});
+/** The translator returns text that is not a key unchanged. */
+function createTranslator(language) {
+	const translation = JSON.parse(
+		readFileSync(`frontend/locales/${language}/ui.json`, "utf8"),
+	);
+	return createInstance().init({
+		lng: language,
+		resources: { [language]: { translation } },
+		nsSeparator: false,
+	});
+}
 
-function createDriver(page, pathPrefix) {
+function createDriver(page, translate, pathPrefix) {
 	return {
 		page,
 		async capture(stateName, extraDelayMs = 0) {
@@ -36,6 +40,8 @@ function createDriver(page, pathPrefix) {
 				path: `${pathPrefix}-${stateName}.png`,
 				style: "#simulator > * { opacity: 0 }",
 			});
+			for (const fault of await page.evaluate(findLayoutFaults))
+				console.warn(`${pathPrefix}-${stateName}.png: ${fault}`);
 		},
 		/** Prefers an exact label, and the last control in the document: a sheet comes last. */
 		async press(key, values) {
@@ -48,6 +54,7 @@ function createDriver(page, pathPrefix) {
 				.last()
 				.click();
 		},
+		waitForText: (key) => page.getByText(translate(key)).waitFor(),
 		async fill(key, text) {
 			const input = page.getByRole("textbox", { name: translate(key), exact: true });
 			await input.fill(text);
@@ -65,7 +72,7 @@ function createDriver(page, pathPrefix) {
 	};
 }
 
-async function runScenario(preview, name, size, theme) {
+async function runScenario(preview, { language, name, size, theme }) {
 	const { run, ...initialState } = SCENARIOS[name];
 	const [width, height] = size.split("x").map(Number);
 	const page = await preview.openPage({
@@ -73,26 +80,32 @@ async function runScenario(preview, name, size, theme) {
 		viewport: { width, height },
 		deviceScaleFactor: 2,
 		colorScheme: theme,
-		locale: options.language === "en" ? "en-GB" : options.language,
+		locale: language === "en" ? "en-GB" : language,
 	});
 	page.on("console", (message) => {
 		if (message.type() === "error") console.error(`${name}: ${message.text()}`);
 	});
-	const directory = `screenshots/${options.language}-${size}-${theme}`;
-	await run(createDriver(page, `${directory}/${name}`));
+	const directory = `screenshots/${language}-${size}-${theme}`;
+	await run(createDriver(page, await createTranslator(language), `${directory}/${name}`));
 	await page.context().close();
 	console.log(`${directory}/${name}-*.png`);
 }
 
+const jobs = options.language.flatMap((language) =>
+	options.scenario.flatMap((name) =>
+		options.size.flatMap((size) =>
+			options.theme.map((theme) => ({ language, name, size, theme })),
+		),
+	),
+);
+
+async function runJobs(preview) {
+	while (jobs.length > 0) await runScenario(preview, jobs.shift());
+}
+
 const preview = await startPreview();
 try {
-	for (const name of options.scenario) {
-		await Promise.all(
-			options.size.flatMap((size) =>
-				options.theme.map((theme) => runScenario(preview, name, size, theme)),
-			),
-		);
-	}
+	await Promise.all(Array.from({ length: PAGE_COUNT }, () => runJobs(preview)));
 } finally {
 	await preview.stop();
 }

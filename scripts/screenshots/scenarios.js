@@ -182,7 +182,7 @@ export const SCENARIOS = {
 	sensors: {
 		records: createRecords([MOTORHOME]),
 		controls: { sensorMode: "absent" },
-		async run({ capture, press, simulate }) {
+		async run({ capture, press, simulate, waitForText }) {
 			await press("sources.phone");
 			await capture("scanning");
 			await capture("nothing-found", 10_000);
@@ -196,7 +196,8 @@ export const SCENARIOS = {
 			await capture("refused");
 			await simulate({ sensorMode: "normal" });
 			await press("sensors.connectTo", FAKE_DEVICES[0]);
-			await capture("mounting", 1000);
+			await waitForText("calibration.direction.sensor");
+			await capture("mounting");
 			await press("common.back");
 			await press("sources.sensor");
 			await capture("connected");
@@ -229,6 +230,18 @@ export const SCENARIOS = {
 			await capture("offline-with-gaps");
 			await press("common.back");
 			await capture("chip");
+		},
+	},
+	storage: {
+		records: createRecords([MOTORHOME]),
+		async run({ capture, press, page }) {
+			await page.evaluate("Storage.prototype.setItem = null");
+			await press("settings.sound");
+			await capture("write-failed");
+			await page.addInitScript("Storage.prototype.key = null");
+			await page.reload();
+			await page.getByRole("heading").waitFor();
+			await capture("unreadable");
 		},
 	},
 	settings: {

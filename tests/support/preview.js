@@ -16,7 +16,13 @@ export async function startPreview(expoArguments = []) {
 	const devProcess = spawn("npm", ["run", "dev", "--", ...expoArguments], {
 		detached: true,
 		stdio: ["ignore", "ignore", "inherit"],
-		env: { ...environment, PREVIEW_PORT: previewPort, WEATHER_PORT: weatherPort },
+		// CI=1 turns off file watching, so that an edit does not reload a running page.
+		env: {
+			...environment,
+			CI: "1",
+			PREVIEW_PORT: previewPort,
+			WEATHER_PORT: weatherPort,
+		},
 	});
 	const exit = once(devProcess, "exit");
 	const terminateProcessGroup = () => process.kill(-devProcess.pid);
