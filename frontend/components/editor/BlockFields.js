@@ -41,6 +41,7 @@ export function BlockFields({ control, getFieldProps }) {
 					<LengthField
 						key={name}
 						{...getFieldProps(name)}
+						deps={STEP_FIELDS}
 						label={t("blocks.step", { step: index + 1 })}
 						limitsMm={LIMITS.stepMm}
 						style={styles.step}

@@ -7,10 +7,14 @@ import { FieldError } from "../FieldError.js";
 import { InlineRow } from "../InlineRow.js";
 import { TextField } from "../TextField.js";
 
-/** A labelled input with its error. `limits` holds the formatted `min` and `max`. */
+/**
+ * A labelled input with its error. `limits` holds the formatted `min` and `max`, and
+ * `deps` names the fields that are validated again when this one changes.
+ */
 export function FormField({
 	control,
 	name,
+	deps,
 	inputRef,
 	label,
 	hint,
@@ -21,7 +25,7 @@ export function FormField({
 	...props
 }) {
 	const { t } = useTranslation();
-	const { field, fieldState } = useController({ control, name });
+	const { field, fieldState } = useController({ control, name, rules: { deps } });
 	const { error } = fieldState;
 
 	return (
