@@ -3,7 +3,11 @@ import { parseArgs } from "node:util";
 import { createInstance } from "i18next";
 import { setSimulatorControls, startPreview } from "../tests/support/preview.js";
 import { findLayoutFaults } from "./screenshots/findLayoutFaults.js";
-import { SCENARIOS } from "./screenshots/scenarios.js";
+import { LEVELLING_SCENARIOS } from "./screenshots/levellingScenarios.js";
+import { SETUP_SCENARIOS } from "./screenshots/setupScenarios.js";
+
+/** Each scenario starts from its `records` and `controls` and captures its states. */
+const SCENARIOS = { ...LEVELLING_SCENARIOS, ...SETUP_SCENARIOS };
 
 /** Covers the 0.5 s moving average and any transition. */
 const SETTLE_DURATION_MS = 700;

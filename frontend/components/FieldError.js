@@ -1,8 +1,10 @@
+import { useAlertAnnouncement } from "../hooks/useAlertAnnouncement.js";
 import { AppText } from "./AppText.js";
 import { Icon } from "./Icon.js";
 import { InlineRow } from "./InlineRow.js";
 
 export function FieldError({ message }) {
+	useAlertAnnouncement(message);
 	if (!message) return null;
 	return (
 		<InlineRow accessible role="alert" aria-live="polite" gap={6}>

@@ -1,5 +1,6 @@
-import { StyleSheet, View } from "react-native";
-import { RADII, SPACING } from "../theme/metrics.js";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useAlertAnnouncement } from "../hooks/useAlertAnnouncement.js";
+import { LARGE_FONT_SCALE, RADII, SPACING } from "../theme/metrics.js";
 import { usePalette } from "../theme/PaletteContext.js";
 import { getToneColors } from "../theme/palettes.js";
 import { AppText } from "./AppText.js";
@@ -7,19 +8,37 @@ import { Icon } from "./Icon.js";
 import { InlineRow } from "./InlineRow.js";
 import { TouchTarget } from "./TouchTarget.js";
 
-/** `actions` is a list of `{ title, onPress }`; they wrap below a long message. */
+/** A longer message keeps the whole width, with its actions below it. */
+const MAX_INLINE_LENGTH = 64;
+
+/** `actions` is a list of `{ title, onPress }`. */
 export function NoticeBanner({ icon, tone = "warning", message, actions = [] }) {
 	const backgroundColor = getToneColors(usePalette(), tone).tint;
+	const { fontScale } = useWindowDimensions();
+	const isInline =
+		actions.length === 1 &&
+		message.length <= MAX_INLINE_LENGTH &&
+		fontScale <= LARGE_FONT_SCALE;
+	useAlertAnnouncement(tone === "warning" || tone === "error" ? message : null);
+
 	return (
 		<View style={[styles.banner, { backgroundColor }]}>
-			<InlineRow accessible role="alert" aria-live="polite" style={styles.message}>
+			<InlineRow
+				accessible
+				role="alert"
+				aria-live="polite"
+				style={[styles.message, !isInline && styles.fullWidth]}
+			>
 				<Icon name={icon} tone={tone} size={18} />
 				<AppText variant="captionStrong" tone={tone}>
 					{message}
 				</AppText>
 			</InlineRow>
 			{actions.length > 0 && (
-				<InlineRow gap={SPACING.lg} style={styles.actions}>
+				<InlineRow
+					gap={SPACING.lg}
+					style={isInline ? styles.inlineActions : styles.actionsBelow}
+				>
 					{actions.map(({ title, onPress }) => (
 						<TouchTarget
 							key={title}
@@ -48,8 +67,10 @@ const styles = StyleSheet.create({
 		borderRadius: RADII.input,
 		paddingHorizontal: SPACING.md,
 	},
-	message: { flexGrow: 1, flexBasis: 170, paddingVertical: 10 },
-	actions: { maxWidth: "100%" },
+	message: { flexGrow: 1, flexBasis: 0, paddingVertical: 10 },
+	fullWidth: { flexBasis: "100%" },
+	inlineActions: { maxWidth: "42%" },
+	actionsBelow: { maxWidth: "100%", marginTop: -SPACING.md },
 	action: { flexShrink: 1, justifyContent: "center" },
 	actionText: { textDecorationLine: "underline" },
 });

@@ -1,6 +1,8 @@
 import { getMeanTilt } from "./tilt.js";
 
 const AVERAGE_WINDOW_MS = 500;
+/** An average over less time is too noisy to show: it could flash green. */
+const WARM_UP_MS = 200;
 const STEADY_WINDOW_MS = 1000;
 const STEADY_SPREAD_DEG = 0.15;
 
@@ -21,7 +23,8 @@ function getMotion(averages, elapsedMs) {
 /**
  * A moving average over time, not over a sample count. `addSample` returns `tilt` (the
  * 0.5 s average), `delayedTilt` (that average 0.5 s ago), `meanTilt` (the 1 s average)
- * and `motion`: "moving", "steady", or "unknown" during the first second.
+ * and `motion`: "moving", "steady", or "unknown" during the first second. It returns
+ * null during the warm-up.
  */
 export function createTiltFilter() {
 	let samples = [];
@@ -34,6 +37,8 @@ export function createTiltFilter() {
 
 		startTimeMs ??= timeMs;
 		samples = [...selectRecent(samples, STEADY_WINDOW_MS), { ...sampleTilt, timeMs }];
+		if (timeMs - startTimeMs < WARM_UP_MS) return null;
+
 		const tilt = getMeanTilt(selectRecent(samples, AVERAGE_WINDOW_MS));
 		averages = [...selectRecent(averages, STEADY_WINDOW_MS), { ...tilt, timeMs }];
 

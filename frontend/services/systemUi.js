@@ -16,6 +16,7 @@ export function createSystemUiService() {
 		},
 
 		openSettings: () => Linking.openSettings(),
-		openUrl: (url) => Linking.openURL(url),
+		/** Does nothing on a phone without a browser. */
+		openUrl: (url) => Linking.openURL(url).catch(() => {}),
 	};
 }

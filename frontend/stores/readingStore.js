@@ -102,6 +102,7 @@ export function createReadingStore() {
 					return;
 				}
 				const reading = filter.addSample(sampleTilt, performance.now());
+				if (reading === null) return;
 				const { tilt, meanTilt, motion } = reading;
 				set({
 					tilt,

@@ -83,3 +83,10 @@ test("steadyTilt does not expire while the phone is held upright", () => {
 
 	expect(store.getState().steadyTilt).toEqual(SLOPE_TILT);
 });
+
+test("a single sample after a gap is not shown", () => {
+	jest.advanceTimersByTime(1000);
+	addSamples(createTilt(0, 0), SAMPLE_INTERVAL_MS);
+
+	expect(store.getState()).toMatchObject({ signal: "stale", tilt: null });
+});

@@ -1,5 +1,10 @@
 import { screen } from "@testing-library/react-native";
-import { advanceTime, press, relaunchApp } from "../support/appDriver.js";
+import {
+	advanceTime,
+	FIRST_READING_MS,
+	press,
+	relaunchApp,
+} from "../support/appDriver.js";
 import {
 	CONNECT_DURATION_MS,
 	launchAtLevel,
@@ -36,7 +41,7 @@ test("check 8: a silent sensor shows a banner after 3 s that switches to the pho
 	expect(screen.getByText("Sensor lost. Reconnecting…")).toBeVisible();
 
 	await press("Use phone sensor");
-	await advanceTime(100);
+	await advanceTime(FIRST_READING_MS);
 	expect(screen.getByRole("button", { name: /^Phone, / })).toBeVisible();
 	expect(screen.getByLabelText("Side to side, +2.0°, Right low")).toBeVisible();
 });

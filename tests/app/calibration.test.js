@@ -4,7 +4,7 @@ import {
 	createEmptyCalibration,
 	DEFAULT_CALIBRATION,
 } from "../../frontend/domain/calibration.js";
-import { advanceTime, press } from "../support/appDriver.js";
+import { advanceTime, FIRST_READING_MS, press } from "../support/appDriver.js";
 import {
 	launchAtLevel,
 	moveVehicle,
@@ -51,7 +51,7 @@ test.each([
 ])("1.0° left low gives left, 35 mm with the top edge at %s", async (direction, tilt) => {
 	await launchAtCalibration({ tilt });
 	await press(direction);
-	await advanceTime(100);
+	await advanceTime(FIRST_READING_MS);
 	expect(screen.getByLabelText("Side to side, −1.0°, Left low")).toBeVisible();
 
 	await press("Back");
@@ -63,7 +63,7 @@ describe("Zero", () => {
 	test("makes the current tilt read level and removes the prompt", async () => {
 		await launchAtCalibration({ tilt: { pitchDeg: 1.2, rollDeg: -0.7 } });
 		await measure("Zero");
-		await advanceTime(100);
+		await advanceTime(FIRST_READING_MS);
 
 		expect(screen.getByTestId("level-instruction")).toHaveTextContent("Level");
 		expect(screen.queryByText("Not calibrated")).toBeNull();

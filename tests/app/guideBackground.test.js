@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { advanceTime, setForeground } from "../support/appDriver.js";
+import { advanceTime, FIRST_READING_MS, setForeground } from "../support/appDriver.js";
 import {
 	createGuideTilt,
 	getGuideReadout,
@@ -36,7 +36,7 @@ describe.each(["phone", "sensor"])("with the %s as the source", (source) => {
 		await setForeground(phone, true);
 		expect(screen.queryByTestId("guide-reached")).toBeNull();
 
-		await advanceTime(100);
+		await advanceTime(FIRST_READING_MS);
 		expect(getGuideReadout()).toHaveAccessibleName("Slowly 20 mm to go");
 		expect(startLoop).not.toHaveBeenCalled();
 	});

@@ -1,5 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
-import { advanceTime, press } from "../support/appDriver.js";
+import { advanceTime, FIRST_READING_MS, press } from "../support/appDriver.js";
 import {
 	CONNECT_DURATION_MS,
 	launchAtLevel,
@@ -98,7 +98,7 @@ test.each([
 		expect(screen.getByText(expectedTitle)).toBeVisible();
 
 		await press("Back");
-		await advanceTime(100);
+		await advanceTime(FIRST_READING_MS);
 		expect(screen.getByTestId("level-instruction")).toHaveTextContent("Level");
 	},
 );

@@ -1,6 +1,11 @@
 import { act, screen } from "@testing-library/react-native";
 import { createCalibration } from "../../frontend/domain/calibration.js";
-import { advanceTime, press, relaunchApp } from "../support/appDriver.js";
+import {
+	advanceTime,
+	FIRST_READING_MS,
+	press,
+	relaunchApp,
+} from "../support/appDriver.js";
 import {
 	CONNECT_DURATION_MS,
 	createGuideTilt,
@@ -25,7 +30,7 @@ async function loseSensor(phone) {
 
 async function restoreSensor(phone) {
 	phone.sensor.setMode("normal");
-	await advanceTime(RECONNECT_DURATION_MS);
+	await advanceTime(RECONNECT_DURATION_MS + FIRST_READING_MS);
 }
 
 test("the header shows the sensor's link state, temperature and battery", async () => {

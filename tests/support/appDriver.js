@@ -6,6 +6,8 @@ import { createTestPhone } from "./createTestPhone.js";
 export const STEADY_DURATION_MS = 1700;
 export const START_TIME = new Date("2026-06-10T09:20:00Z");
 const RENDER_INTERVAL_MS = 100;
+/** The slower source's first sample plus the filter's warm-up. */
+export const FIRST_READING_MS = 400;
 
 beforeEach(() => jest.useFakeTimers({ now: START_TIME }));
 afterEach(() => jest.clearAllTimers());
@@ -23,7 +25,7 @@ export async function startApp(phone, prepare = () => {}) {
 	const services = phone.createServices();
 	prepare(phone);
 	render(<App services={services} />);
-	await advanceTime(2 * RENDER_INTERVAL_MS);
+	await advanceTime(FIRST_READING_MS);
 }
 
 /** Starts the app on a new phone; the options are createTestPhone's, plus `prepare`. */
@@ -35,8 +37,11 @@ export async function launchApp({ prepare, ...options } = {}) {
 
 /** Kills the app, pending timers included, and starts it again. */
 export async function relaunchApp(phone, prepare) {
+	const nowMs = Date.now();
 	screen.unmount();
+	// Clearing the timers also rewinds the fake clock.
 	jest.clearAllTimers();
+	jest.setSystemTime(nowMs);
 	await startApp(phone, prepare);
 }
 

@@ -29,7 +29,8 @@ export function GuideReadout({ guide, frame, progress }) {
 	const { t } = useTranslation();
 	const { formatLengthFigure, units } = useFormatter();
 	const [{ width }, handleLayout] = useLayoutSize({ width: 328 });
-	const figureSize = useIsShortScreen() ? 150 : 210;
+	const isShortScreen = useIsShortScreen();
+	const figureSize = isShortScreen ? 150 : 210;
 
 	const { icon, titleKey, captionKey } = getGuideMessage(guide, frame, units);
 	const title = t(titleKey);
@@ -53,7 +54,7 @@ export function GuideReadout({ guide, frame, progress }) {
 					tone="warning"
 					align="center"
 					maxFontSizeMultiplier={1.2}
-					style={styles.title}
+					style={!isShortScreen && styles.title}
 				>
 					{title}
 				</AppText>

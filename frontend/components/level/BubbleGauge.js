@@ -10,7 +10,7 @@ import { SectionLabel } from "../SectionLabel.js";
 import { Bubble } from "./Bubble.js";
 import { GaugeDial } from "./GaugeDial.js";
 
-const MIN_SIZE = 96;
+const MIN_SIZE = 72;
 const MAX_SIZE = 340;
 /** In a smaller dial the word would cover the zones; the arrow remains. */
 const MIN_LABELLED_SIZE = 170;

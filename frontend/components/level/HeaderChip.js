@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
 		flexWrap: "wrap",
 		borderWidth: 1,
 		borderRadius: RADII.panel,
-		paddingHorizontal: 10,
+		paddingHorizontal: SPACING.sm,
 		paddingVertical: SPACING.sm,
 	},
 	item: { flexShrink: 1 },

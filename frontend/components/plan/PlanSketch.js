@@ -1,14 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { SPACING } from "../../theme/metrics.js";
+import { LARGE_FONT_SCALE, SPACING } from "../../theme/metrics.js";
 import { Drawing } from "../drawings/Drawing.js";
 import { VehicleTopShape } from "../drawings/VehicleShapes.js";
 import { Icon } from "../Icon.js";
 import { SectionLabel } from "../SectionLabel.js";
 import { WheelCard } from "./WheelCard.js";
 
-/** Above this text scale the cards need the sketch's width too. */
-const MAX_SKETCH_FONT_SCALE = 1.3;
 const FRONT_MARK_HEIGHT = 40;
 
 const LAYOUTS_BY_AXLE_COUNT = {
@@ -27,7 +25,7 @@ export function PlanSketch({ measurement, summary, onOpenGuide }) {
 	const { t } = useTranslation();
 	const { vehicle, plan } = measurement;
 	const { drawingHeight, axles } = LAYOUTS_BY_AXLE_COUNT[vehicle.axles];
-	const hasSketch = useWindowDimensions().fontScale <= MAX_SKETCH_FONT_SCALE;
+	const hasSketch = useWindowDimensions().fontScale <= LARGE_FONT_SCALE;
 
 	const renderCard = (wheel) => (
 		<WheelCard
