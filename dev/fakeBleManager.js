@@ -13,7 +13,7 @@ const COMMAND_UUID = "0000ffe9-0000-1000-8000-00805f9a34fb";
 const CONNECT_DELAY_MS = 150;
 const FRAME_INTERVAL_MS = 250;
 
-export function createBleError(errorCode) {
+function createBleError(errorCode) {
 	return new BleError({ errorCode }, {});
 }
 

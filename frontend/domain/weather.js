@@ -5,7 +5,7 @@ export const HOUR_MS = 3_600_000;
 export const PLACE_LENGTH = { min: 2, max: 100 };
 const MAX_AGE_MS = 30 * 60_000;
 
-export const WEATHER_CONDITIONS = [
+const WEATHER_CONDITIONS = [
 	"clear",
 	"mostlyClear",
 	"partlyCloudy",

@@ -11,7 +11,7 @@ const REQUEST = { place: "Lakeside", geonameId: null, language: "en" };
 let server;
 
 /** Returns a client of a loopback server, and the URLs that the server has received. */
-async function startServer(handleRequest, basePath = "") {
+async function startBackendStub(handleRequest, basePath = "") {
 	const requestUrls = [];
 	server = createServer((request, response) => {
 		requestUrls.push(new URL(request.url, "http://127.0.0.1"));
@@ -36,7 +36,7 @@ afterEach(() => {
 });
 
 test("resolves to the response body", async () => {
-	const { fetchWeather } = await startServer(createReply(200, MINIMAL_WEATHER));
+	const { fetchWeather } = await startBackendStub(createReply(200, MINIMAL_WEATHER));
 
 	expect(await fetchWeather(REQUEST)).toEqual(MINIMAL_WEATHER);
 });
@@ -48,14 +48,17 @@ test.each([
 		{ place: "Αθήνα & B+B, #1", geonameId: "7", language: "el" },
 	],
 ])("sends exactly the parameters of %j", async (request, expectedParameters) => {
-	const { fetchWeather, requestUrls } = await startServer(createReply(200, {}));
+	const { fetchWeather, requestUrls } = await startBackendStub(createReply(200, {}));
 	await fetchWeather(request);
 
 	expect(Object.fromEntries(requestUrls[0].searchParams)).toEqual(expectedParameters);
 });
 
 test("keeps the path of baseUrl", async () => {
-	const { fetchWeather, requestUrls } = await startServer(createReply(200, {}), "/api/");
+	const { fetchWeather, requestUrls } = await startBackendStub(
+		createReply(200, {}),
+		"/api/",
+	);
 	await fetchWeather(REQUEST);
 
 	expect(requestUrls[0].pathname).toBe("/api/weather");
@@ -68,20 +71,20 @@ test.each([
 	[502, "<html>Bad Gateway</html>", "unavailable"],
 	[500, null, "unavailable"],
 ])("status %i with body %j rejects as %s", async (status, body, reason) => {
-	const { fetchWeather } = await startServer(createReply(status, body));
+	const { fetchWeather } = await startBackendStub(createReply(status, body));
 
 	await expect(fetchWeather(REQUEST)).rejects.toMatchObject({ reason });
 });
 
 test("a dropped connection rejects as offline", async () => {
-	const { fetchWeather } = await startServer((request) => request.socket.destroy());
+	const { fetchWeather } = await startBackendStub((request) => request.socket.destroy());
 
 	await expect(fetchWeather(REQUEST)).rejects.toMatchObject({ reason: "offline" });
 });
 
 test("aborting the signal cancels a request in flight", async () => {
 	const controller = new AbortController();
-	const { fetchWeather } = await startServer(() => controller.abort());
+	const { fetchWeather } = await startBackendStub(() => controller.abort());
 
 	await expect(fetchWeather({ ...REQUEST, signal: controller.signal })).rejects.toThrow(
 		"canceled",

@@ -14,7 +14,7 @@ async function launchAtVehicles(vehicles) {
 	return phone;
 }
 
-async function deleteVehicle({ name }) {
+async function removeVehicleFromList({ name }) {
 	await press(`Options for ${name}`);
 	await press("Delete");
 	await press("Delete");
@@ -95,7 +95,7 @@ describe("deleting", () => {
 	test("another vehicle keeps the active one", async () => {
 		const phone = await launchAtVehicles([CARAVAN, MOTORHOME, AIR_VAN]);
 		await press(/^Weekend van, Van/);
-		await deleteVehicle(MOTORHOME);
+		await removeVehicleFromList(MOTORHOME);
 
 		expect(getActiveCard()).toHaveTextContent(/Weekend van/);
 		expect(phone.readRecord("vehicle/motorhome")).toBeUndefined();
@@ -103,14 +103,14 @@ describe("deleting", () => {
 
 	test("the active vehicle activates another", async () => {
 		await launchAtVehicles([CARAVAN, MOTORHOME]);
-		await deleteVehicle(CARAVAN);
+		await removeVehicleFromList(CARAVAN);
 
 		expect(getActiveCard()).toHaveTextContent(/Ducato/);
 	});
 
 	test("the last vehicle leads to the empty state", async () => {
 		const phone = await launchAtVehicles([CARAVAN]);
-		await deleteVehicle(CARAVAN);
+		await removeVehicleFromList(CARAVAN);
 
 		expect(screen.getByText("No vehicles yet")).toBeVisible();
 		expect(phone.readRecord("settings").activeVehicleId).toBeNull();

@@ -21,7 +21,7 @@ export async function advanceTime(durationMs) {
 }
 
 /** Starts the app on `phone`. `prepare` runs before the first render. */
-export async function startApp(phone, prepare = () => {}) {
+async function startApp(phone, prepare = () => {}) {
 	const services = phone.createServices();
 	prepare(phone);
 	render(<App services={services} />);

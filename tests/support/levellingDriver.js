@@ -8,7 +8,7 @@ export const [SENSOR, OTHER_SENSOR] = FAKE_DEVICES;
 /** The fake sensor's connection delay and first sample, with a margin. */
 export const CONNECT_DURATION_MS = 500;
 /** The 0.5 s moving average plus one sample of the fake sensor. */
-export const AVERAGE_DURATION_MS = 600;
+const AVERAGE_DURATION_MS = 600;
 export const STALE_TIMEOUT_MS = 1000;
 
 /** Its 40 mm step leaves 20 mm of the slope, so only the height can turn the guide green. */
