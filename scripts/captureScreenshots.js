@@ -47,16 +47,18 @@ function createDriver(page, translate, pathPrefix) {
 			for (const fault of await page.evaluate(findLayoutFaults))
 				console.warn(`${pathPrefix}-${stateName}.png: ${fault}`);
 		},
-		/** Prefers an exact label, and the last control in the document: a sheet comes last. */
+		/** Prefers an exact label, then a button, then the last match: a sheet comes last. */
 		async press(key, values) {
-			const findControls = (exact) =>
-				ROLES.map((role) =>
-					page.getByRole(role, { name: translate(key, values), exact }),
-				).reduce((first, second) => first.or(second));
-			await findControls(false).last().waitFor();
-			await findControls((await findControls(true).count()) > 0)
+			const name = translate(key, values);
+			const locators = [true, false].flatMap((exact) =>
+				ROLES.map((role) => page.getByRole(role, { name, exact }).last()),
+			);
+			await locators
+				.reduce((first, second) => first.or(second))
 				.last()
-				.click();
+				.waitFor();
+			const matchCounts = await Promise.all(locators.map((locator) => locator.count()));
+			await locators[matchCounts.indexOf(1)].click();
 		},
 		waitForText: (key) => page.getByText(translate(key)).waitFor(),
 		async fill(key, text) {
