@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { useIsLargeText } from "../hooks/useIsLargeText.js";
 import { SPACING } from "../theme/metrics.js";
 import { AppText } from "./AppText.js";
 import { Icon } from "./Icon.js";
@@ -19,9 +20,15 @@ export function ListRow({
 	children,
 	...props
 }) {
+	const isLargeText = useIsLargeText();
+	const valueText = Boolean(value) && (
+		<AppText tone="subtle" style={!isLargeText && styles.value}>
+			{value}
+		</AppText>
+	);
 	const content = (
 		<>
-			{leading}
+			{!isLargeText && leading}
 			<View style={styles.text}>
 				<AppText variant="label" tone={titleTone}>
 					{title}
@@ -31,13 +38,10 @@ export function ListRow({
 						{subtitle}
 					</AppText>
 				)}
+				{isLargeText && valueText}
 				{children}
 			</View>
-			{Boolean(value) && (
-				<AppText tone="subtle" align="right" style={styles.value}>
-					{value}
-				</AppText>
-			)}
+			{!isLargeText && valueText}
 			{trailing}
 		</>
 	);
@@ -61,5 +65,5 @@ const styles = StyleSheet.create({
 		paddingVertical: 10,
 	},
 	text: { flex: 1, gap: 2 },
-	value: { maxWidth: "40%" },
+	value: { maxWidth: "40%", textAlign: "right" },
 });

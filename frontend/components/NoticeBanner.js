@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useAlertAnnouncement } from "../hooks/useAlertAnnouncement.js";
-import { LARGE_FONT_SCALE, RADII, SPACING } from "../theme/metrics.js";
+import { useIsLargeText } from "../hooks/useIsLargeText.js";
+import { RADII, SPACING } from "../theme/metrics.js";
 import { usePalette } from "../theme/PaletteContext.js";
 import { getToneColors } from "../theme/palettes.js";
 import { AppText } from "./AppText.js";
@@ -14,11 +15,9 @@ const MAX_INLINE_LENGTH = 64;
 /** `actions` is a list of `{ title, onPress }`. */
 export function NoticeBanner({ icon, tone = "warning", message, actions = [] }) {
 	const backgroundColor = getToneColors(usePalette(), tone).tint;
-	const { fontScale } = useWindowDimensions();
+	const isLargeText = useIsLargeText();
 	const isInline =
-		actions.length === 1 &&
-		message.length <= MAX_INLINE_LENGTH &&
-		fontScale <= LARGE_FONT_SCALE;
+		actions.length === 1 && message.length <= MAX_INLINE_LENGTH && !isLargeText;
 	useAlertAnnouncement(tone === "warning" || tone === "error" ? message : null);
 
 	return (

@@ -18,7 +18,7 @@ export function ScreenHeader({ title, subtitle, children }) {
 				onPress={() => navigation.goBack()}
 			/>
 			<View style={styles.text}>
-				<AppText role="heading" variant="title" maxFontSizeMultiplier={1.3}>
+				<AppText role="heading" variant="title">
 					{title}
 				</AppText>
 				{Boolean(subtitle) && (

@@ -45,7 +45,7 @@ export function QuickstartScreen({ navigation }) {
 			header={
 				<InlineRow>
 					<BrandMark size={32} />
-					<AppText variant="title" maxFontSizeMultiplier={1.2} style={styles.name}>
+					<AppText variant="title" style={styles.name}>
 						{appConfig.expo.name}
 					</AppText>
 					<ActionButton

@@ -1,8 +1,6 @@
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const RADII = { tile: 10, input: 14, button: 16, panel: 20, sheet: 24, pill: 999 };
 export const TOUCH_TARGET_SIZE = 44;
-/** Above this system text scale, side-by-side layouts give text the whole width. */
-export const LARGE_FONT_SCALE = 1.3;
 
 export const FONT_FAMILIES = {
 	regular: "Inter_400Regular",

@@ -2,6 +2,7 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { LIMITS, MAX_STEP_COUNT } from "../../domain/vehicle.js";
+import { useIsLargeText } from "../../hooks/useIsLargeText.js";
 import { SPACING } from "../../theme/metrics.js";
 import { AppText } from "../AppText.js";
 import { ListGroup } from "../ListGroup.js";
@@ -18,6 +19,7 @@ export const BLOCK_FIELD_ORDER = ["label", "quantity", ...STEP_FIELDS];
 
 export function BlockFields({ control, getFieldProps }) {
 	const { t } = useTranslation();
+	const isLargeText = useIsLargeText();
 	const { field: stackableField } = useController({ control, name: "isStackable" });
 
 	return (
@@ -44,7 +46,7 @@ export function BlockFields({ control, getFieldProps }) {
 						deps={STEP_FIELDS}
 						label={t("blocks.step", { step: index + 1 })}
 						limitsMm={LIMITS.stepMm}
-						style={styles.step}
+						style={isLargeText ? styles.wideStep : styles.step}
 					/>
 				))}
 			</View>
@@ -63,4 +65,5 @@ export function BlockFields({ control, getFieldProps }) {
 const styles = StyleSheet.create({
 	steps: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
 	step: { flexGrow: 1, flexBasis: "30%" },
+	wideStep: { flexBasis: "100%" },
 });

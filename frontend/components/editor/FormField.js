@@ -1,6 +1,7 @@
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useIsLargeText } from "../../hooks/useIsLargeText.js";
 import { SPACING } from "../../theme/metrics.js";
 import { AppText } from "../AppText.js";
 import { FieldError } from "../FieldError.js";
@@ -27,12 +28,13 @@ export function FormField({
 	const { t } = useTranslation();
 	const { field, fieldState } = useController({ control, name, rules: { deps } });
 	const { error } = fieldState;
+	const isLargeText = useIsLargeText();
 
 	return (
 		<View style={[styles.field, style]}>
 			<AppText variant="label">{label}</AppText>
-			<InlineRow>
-				<View style={[styles.field, styles.input]}>
+			<InlineRow style={isLargeText && styles.stacked}>
+				<View style={[styles.field, !isLargeText && styles.input]}>
 					{hint && (
 						<AppText variant="caption" tone="subtle">
 							{hint}
@@ -66,5 +68,6 @@ export function FormField({
 const styles = StyleSheet.create({
 	field: { gap: SPACING.xs },
 	input: { flex: 1 },
+	stacked: { flexDirection: "column", alignItems: "stretch" },
 	unit: { flexShrink: 0 },
 });

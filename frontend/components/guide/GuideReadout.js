@@ -53,7 +53,6 @@ export function GuideReadout({ guide, frame, progress }) {
 					variant="display"
 					tone="warning"
 					align="center"
-					maxFontSizeMultiplier={1.2}
 					style={!isShortScreen && styles.title}
 				>
 					{title}

@@ -28,7 +28,7 @@ export function LevelHeader({ vehicle }) {
 					style={styles.vehicle}
 				>
 					<InlineRow gap={SPACING.xs}>
-						<AppText variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+						<AppText variant="title" numberOfLines={1}>
 							{name}
 						</AppText>
 						<Icon name="chevron-down" tone="subtle" size={18} />

@@ -39,7 +39,6 @@ export function LevelInstruction({ vehicle }) {
 				variant="title"
 				tone={isLevel ? "success" : "default"}
 				align="center"
-				maxFontSizeMultiplier={1.4}
 			>
 				{t(key)}
 			</AppText>

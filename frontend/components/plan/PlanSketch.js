@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { LARGE_FONT_SCALE, SPACING } from "../../theme/metrics.js";
+import { StyleSheet, View } from "react-native";
+import { useIsLargeText } from "../../hooks/useIsLargeText.js";
+import { SPACING } from "../../theme/metrics.js";
 import { Drawing } from "../drawings/Drawing.js";
 import { VehicleTopShape } from "../drawings/VehicleShapes.js";
 import { Icon } from "../Icon.js";
@@ -25,7 +26,7 @@ export function PlanSketch({ measurement, summary, onOpenGuide }) {
 	const { t } = useTranslation();
 	const { vehicle, plan } = measurement;
 	const { drawingHeight, axles } = LAYOUTS_BY_AXLE_COUNT[vehicle.axles];
-	const hasSketch = useWindowDimensions().fontScale <= LARGE_FONT_SCALE;
+	const hasSketch = !useIsLargeText();
 
 	const renderCard = (wheel) => (
 		<WheelCard

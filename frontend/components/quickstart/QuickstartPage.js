@@ -19,12 +19,7 @@ export function QuickstartPage({ name, width, isCurrent }) {
 				height={useIsShortScreen() ? 230 : 320}
 				style={styles.drawing}
 			/>
-			<AppText
-				role="heading"
-				variant="display"
-				align="center"
-				maxFontSizeMultiplier={1.4}
-			>
+			<AppText role="heading" variant="display" align="center">
 				{t(`quickstart.page.${name}.title`)}
 			</AppText>
 			<AppText variant="lead" tone="subtle" align="center" style={styles.text}>

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useIsLargeText } from "../../hooks/useIsLargeText.js";
 import { SPACING } from "../../theme/metrics.js";
 import { AppText } from "../AppText.js";
 import { usePanelStyle } from "../ContentPanel.js";
@@ -11,6 +12,7 @@ import { TouchTarget } from "../TouchTarget.js";
 
 export function VehicleCard({ vehicle, isActive, onActivate, onOpenMenu }) {
 	const { t } = useTranslation();
+	const isLargeText = useIsLargeText();
 	const { name, type, axles, mode, blocks } = vehicle;
 	const typeText = [
 		t(`types.${type}`),
@@ -32,7 +34,9 @@ export function VehicleCard({ vehicle, isActive, onActivate, onOpenMenu }) {
 				onLongPress={onOpenMenu}
 				style={styles.content}
 			>
-				<VehicleDrawing type={type} axles={axles} width={108} height={60} />
+				{!isLargeText && (
+					<VehicleDrawing type={type} axles={axles} width={108} height={60} />
+				)}
 				<View style={styles.text}>
 					<AppText variant="heading">{name}</AppText>
 					<AppText variant="caption" tone="subtle">

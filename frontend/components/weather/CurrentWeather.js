@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormatter } from "../../hooks/useFormatter.js";
+import { useIsLargeText } from "../../hooks/useIsLargeText.js";
 import { SPACING } from "../../theme/metrics.js";
 import { usePalette } from "../../theme/PaletteContext.js";
 import { getToneColors } from "../../theme/palettes.js";
@@ -19,6 +20,7 @@ const NO_VALUE = "–";
 export function CurrentWeather({ weather }) {
 	const { t } = useTranslation();
 	const palette = usePalette();
+	const isLargeText = useIsLargeText();
 	const { formatShortTemperature, formatSpeed, formatTemperature } = useFormatter();
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
 	const { current } = weather;
@@ -31,7 +33,7 @@ export function CurrentWeather({ weather }) {
 
 	return (
 		<ContentPanel style={styles.panel}>
-			<InlineRow gap={0} style={styles.placeRow}>
+			<InlineRow gap={0} style={styles.wrappingRow}>
 				<View style={styles.place}>
 					<AppText role="heading" variant="title">
 						{weather.placeName}
@@ -52,7 +54,7 @@ export function CurrentWeather({ weather }) {
 					/>
 				)}
 			</InlineRow>
-			<InlineRow gap={SPACING.md}>
+			<InlineRow gap={SPACING.md} style={styles.wrappingRow}>
 				<FigureText
 					size={72}
 					maxWidth={118}
@@ -60,7 +62,7 @@ export function CurrentWeather({ weather }) {
 				>
 					{hasTemperature ? formatShortTemperature(current.tempC) : NO_VALUE}
 				</FigureText>
-				<View style={styles.details}>
+				<View style={isLargeText ? styles.wideDetails : styles.details}>
 					<AppText variant="label">{t(`weather.condition.${current.condition}`)}</AppText>
 					{windLines.map((line) => (
 						<AppText key={line} variant="caption" tone="subtle">
@@ -68,11 +70,13 @@ export function CurrentWeather({ weather }) {
 						</AppText>
 					))}
 				</View>
-				<Icon
-					name={getConditionIcon(current)}
-					size={52}
-					color={getToneColors(palette, getConditionTone(current)).fill}
-				/>
+				{!isLargeText && (
+					<Icon
+						name={getConditionIcon(current)}
+						size={52}
+						color={getToneColors(palette, getConditionTone(current)).fill}
+					/>
+				)}
 			</InlineRow>
 			{isSheetOpen && <AlternativesSheet onClose={() => setIsSheetOpen(false)} />}
 		</ContentPanel>
@@ -81,8 +85,9 @@ export function CurrentWeather({ weather }) {
 
 const styles = StyleSheet.create({
 	panel: { gap: SPACING.xs },
-	placeRow: { flexWrap: "wrap" },
+	wrappingRow: { flexWrap: "wrap" },
 	place: { flexGrow: 1, flexBasis: 150 },
 	alternativesButton: { marginHorizontal: -SPACING.sm },
 	details: { flex: 1 },
+	wideDetails: { flexBasis: "100%" },
 });
