@@ -22,7 +22,7 @@ export function HeaderChip({ children, ...props }) {
 	const colorStyle = { backgroundColor: backgroundPanel, borderColor: outlinePanel };
 	return (
 		<TouchTarget style={styles.target} {...props}>
-			<InlineRow gap={6} style={[styles.chip, colorStyle]}>
+			<InlineRow gap={5} style={[styles.chip, colorStyle]}>
 				{children}
 			</InlineRow>
 		</TouchTarget>

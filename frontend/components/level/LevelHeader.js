@@ -46,7 +46,7 @@ export function LevelHeader({ vehicle }) {
 					onPress={() => navigation.navigate(ROUTES.settings)}
 				/>
 			</InlineRow>
-			<InlineRow style={styles.chips}>
+			<InlineRow gap={2} style={styles.chips}>
 				<SourceChip />
 				<WeatherChip />
 			</InlineRow>

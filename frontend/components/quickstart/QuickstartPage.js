@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
-import { useIsShortScreen } from "../../hooks/useIsShortScreen.js";
+
 import { SPACING } from "../../theme/metrics.js";
 import { AppText } from "../AppText.js";
 import { SceneDrawing } from "../drawings/SceneDrawing.js";
@@ -16,7 +16,7 @@ export function QuickstartPage({ name, width, isCurrent }) {
 		>
 			<SceneDrawing
 				name={name}
-				height={useIsShortScreen() ? 230 : 320}
+
 				style={styles.drawing}
 			/>
 			<AppText role="heading" variant="display" align="center">
@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
 		gap: SPACING.sm,
 		paddingHorizontal: SPACING.xl,
 	},
-	drawing: { marginBottom: SPACING.lg },
+	drawing: { flexGrow: 1, minHeight: 120, maxHeight: 320, marginBottom: SPACING.lg },
 	// Pages with shorter text keep their drawing at the same height.
 	text: { minHeight: 100 },
 });
