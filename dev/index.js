@@ -17,7 +17,7 @@ const simulator = createSimulator({
 	storage: AsyncStorage,
 	weatherService: createWeatherService(process.env.EXPO_PUBLIC_WEATHER_URL),
 });
-// The screenshot script and the benchmark drive the simulator through this global.
+// Browser tests, screenshots and benchmarks drive the simulator through this global.
 globalThis.evenpitchSimulator = simulator;
 
 const { haptics, systemUi, ...passiveServices } = createPassiveServices();

@@ -59,12 +59,17 @@ export function createSimulator({ storage, weatherService }) {
 	applyControls(controls.getState());
 	controls.subscribe(applyControls);
 
+	function stopDrive() {
+		clearInterval(driveIntervalId);
+		driveIntervalId = null;
+	}
+
 	function stepToward(target) {
 		const tilt = controls.getState();
 		const fraction = Math.min(1, DRIVE_STEP_DEG / getTiltDifferenceDeg(tilt, target));
 		const advance = (axis) => tilt[axis] + fraction * (target[axis] - tilt[axis]);
 		controls.setState({ pitchDeg: advance("pitchDeg"), rollDeg: advance("rollDeg") });
-		if (fraction === 1) clearInterval(driveIntervalId);
+		if (fraction === 1) stopDrive();
 	}
 
 	return {
@@ -72,14 +77,15 @@ export function createSimulator({ storage, weatherService }) {
 		motion,
 		sensor,
 		weather,
+		isDriving: () => driveIntervalId !== null,
 		/** Setting an angle also stops a drive. */
 		setControls(changes) {
-			if ("pitchDeg" in changes || "rollDeg" in changes) clearInterval(driveIntervalId);
+			if ("pitchDeg" in changes || "rollDeg" in changes) stopDrive();
 			controls.setState(changes);
 		},
 		async driveOntoBlocks() {
 			const target = await getDriveTarget(storage, controls.getState());
-			clearInterval(driveIntervalId);
+			stopDrive();
 			if (target)
 				driveIntervalId = setInterval(() => stepToward(target), DRIVE_INTERVAL_MS);
 		},

@@ -91,6 +91,7 @@ async function runScenario(preview, { language, name, size, theme }) {
 	page.on("console", (message) => {
 		if (message.type() === "error") console.error(`${name}: ${message.text()}`);
 	});
+	await page.getByTestId("screen").waitFor();
 	const directory = `screenshots/${language}-${size}-${theme}`;
 	await run(createDriver(page, await createTranslator(language), `${directory}/${name}`));
 	await page.context().close();

@@ -15,6 +15,7 @@ import { SegmentedControl } from "../components/SegmentedControl.js";
 import { SourceBanner } from "../components/SourceBanner.js";
 import { createCalibration, createEmptyCalibration } from "../domain/calibration.js";
 import { useCalibrationProcedure } from "../hooks/useCalibrationProcedure.js";
+import { useIsShortScreen } from "../hooks/useIsShortScreen.js";
 import { useLiveReading } from "../hooks/useLiveReading.js";
 import { useActiveSource, useAppStore, useVehicleStore } from "../hooks/useStores.js";
 
@@ -24,6 +25,7 @@ export function CalibrationScreen({ navigation }) {
 	const { t } = useTranslation();
 	const { activeVehicle: vehicle, setCalibration } = useVehicleStore();
 	const source = useActiveSource();
+	const isShortScreen = useIsShortScreen();
 	const showSnackbar = useAppStore((state) => state.showSnackbar);
 	const [method, setMethod] = useState("zero");
 	const [isTurnedAround, setIsTurnedAround] = useState(false);
@@ -114,7 +116,7 @@ export function CalibrationScreen({ navigation }) {
 				onChange={(direction) => requestClearing("direction", direction)}
 			/>
 			<TiltReadouts
-				isCompact
+				isCompact={isShortScreen}
 				vehicle={vehicle}
 				selectTilt={(reading) => reading.displayedTilt}
 			/>

@@ -1,4 +1,5 @@
 import { FAKE_DEVICES } from "../../dev/fakeSensor.js";
+import { HOUR_MS } from "../../frontend/domain/weather.js";
 import {
 	AIR_VAN,
 	CARAVAN,
@@ -111,6 +112,24 @@ export const SETUP_SCENARIOS = {
 			await capture("offline-with-gaps");
 			await press("common.back");
 			await capture("chip");
+			await page.clock.setSystemTime(Date.now() + 30 * HOUR_MS);
+			await page.reload();
+			await page.getByTestId("screen").waitFor();
+			await capture("chip-stale");
+			await press("weather.chip.stale");
+			await capture("expired");
+		},
+	},
+	crash: {
+		records: createRecords([MOTORHOME]),
+		async run({ capture, simulate, page }) {
+			// The gauge needs Math.hypot when it mounts; the style hides Expo's error overlay.
+			await simulate({ motionMode: "silent" });
+			await page.addStyleTag({ content: "body > :not(#root) { display: none }" });
+			await page.waitForTimeout(1000);
+			await page.evaluate("Math.hypot = null");
+			await simulate({ motionMode: "normal" });
+			await capture("fallback");
 		},
 	},
 	storage: {

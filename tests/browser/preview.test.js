@@ -1,5 +1,12 @@
 import { startPreview } from "../support/preview.js";
-import { createRecords, MOTORHOME } from "../support/vehicleFixtures.js";
+import {
+	AIR_VAN,
+	CARAVAN,
+	createRecords,
+	MOTORHOME,
+	RAMP,
+	TWIN_AXLE_CARAVAN,
+} from "../support/vehicleFixtures.js";
 
 jest.setTimeout(300_000);
 
@@ -11,6 +18,7 @@ beforeAll(async () => {
 	preview = await startPreview();
 });
 
+afterEach(() => preview?.closePages());
 afterAll(() => preview?.stop());
 
 function press(page, name) {
@@ -46,6 +54,42 @@ test("an empty install reaches a green Drive-up and keeps its vehicle across a r
 	await page.reload();
 	await press(page, "Swift, change vehicle");
 	expect(await page.getByRole("radio", { name: /^Swift/ }).isChecked()).toBe(true);
+});
+
+/** Lets the simulator drive to the end of the plan's next step, with the guide green. */
+async function driveToGreen(page) {
+	await page.getByTestId("guide-approaching").waitFor();
+	await press(page, "Drive onto the planned blocks");
+	await page.getByTestId("guide-reached").waitFor();
+	await page.waitForFunction("!evenpitchSimulator.isDriving()");
+}
+
+test.each([
+	["a single-axle caravan", CARAVAN, { pitchDeg: 1, rollDeg: -1.2 }, 1],
+	["a twin-axle caravan", TWIN_AXLE_CARAVAN, { pitchDeg: -1, rollDeg: 1.2 }, 2],
+	[
+		"a motorhome with two ramps",
+		{ ...MOTORHOME, blocks: [RAMP] },
+		{ pitchDeg: 1, rollDeg: -1 },
+		0,
+	],
+	["a van on air cushions", AIR_VAN, { pitchDeg: -0.5, rollDeg: 1 }, 0],
+])("%s ends level", async (_, vehicle, controls, pressCountToJockey) => {
+	const page = await preview.openPage({
+		viewport: WIDE_VIEWPORT,
+		records: createRecords([vehicle]),
+		controls,
+	});
+	await press(page, /^(Blocks|Air cushion)$/);
+	await press(page, /^Start /);
+	await driveToGreen(page);
+	for (let index = 0; index < pressCountToJockey; index++)
+		await press(page, "Next wheel");
+	if (pressCountToJockey > 0) await driveToGreen(page);
+	await press(page, "Done");
+
+	await page.getByTestId("gauge-success").waitFor();
+	expect(await page.getByTestId("level-instruction").textContent()).toBe("Level");
 });
 
 test("check 10: weather from the backend survives going offline and a reload", async () => {

@@ -42,6 +42,7 @@ export async function startPreview(expoArguments = []) {
 	return {
 		openPage: (options) =>
 			openPreviewPage(browser, `http://localhost:${previewPort}`, options),
+		closePages: () => Promise.all(browser.contexts().map((context) => context.close())),
 		async stop() {
 			await browser.close();
 			terminateProcessGroup();

@@ -8,6 +8,8 @@ import { ListGroup } from "../ListGroup.js";
 import { ListRow } from "../ListRow.js";
 
 const ANNOUNCEMENT_DELAY_MS = 1000;
+/** "Within 0.0°" would promise more than the sensor can measure. */
+const MIN_PROMISED_DEG = 0.1;
 const SUCCESS = { icon: "checkmark-circle", tone: "success" };
 const WARNING = { icon: "warning", tone: "warning" };
 
@@ -38,7 +40,7 @@ export function PlanSummary({ vehicle, summary }) {
 				{...OUTCOME_APPEARANCES[outcome]}
 				title={title}
 				subtitle={t(`plan.outcome.${outcome}.detail`, {
-					angle: formatAngle(residualDeg),
+					angle: formatAngle(Math.max(residualDeg, MIN_PROMISED_DEG)),
 					maxLift: formatLength(
 						outcome === "tooSteep" ? MAX_LIFT_MM : vehicle.maxAirLiftMm,
 					),
