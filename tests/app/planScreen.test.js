@@ -32,14 +32,14 @@ describe("the summary", () => {
 	});
 
 	test.each([
-		["These blocks get you level", "Ends within 0.0°", MOTORHOME, 2.2],
+		["These blocks get you level", "Ends within 0.1°", MOTORHOME, 2.2],
 		[
 			"As level as your blocks allow",
 			"Ends about 0.8° off level",
 			{ ...MOTORHOME, blocks: [RAMP] },
 			4,
 		],
-		["Inflating gets you level", "Ends within 0.0°", AIR_VAN, 2],
+		["Inflating gets you level", "Ends within 0.1°", AIR_VAN, 2],
 	])("%p adds %p", async (expectedTitle, expectedDetail, vehicle, rollDeg) => {
 		await launchAtVehiclePlan(vehicle, { pitchDeg: 0, rollDeg });
 
