@@ -29,10 +29,11 @@ export function getGuideFrame(guide, { tilt, displayedTilt }, previousFrame) {
 
 	const exactMm = calculateRemainingMm({ ...guide, currentTilt: tilt });
 	const previousMm = previousFrame?.remainingMm ?? Infinity;
+	// Adding 0 clears negative zero and, unlike `|| 0`, leaves NaN to mean no signal.
 	const remainingMm =
 		Math.abs(exactMm - previousMm) < FIGURE_DEAD_BAND_MM
 			? previousMm
-			: Math.round(exactMm) || 0;
+			: Math.round(exactMm) + 0;
 
 	const state = getGuideState({
 		...guide,
