@@ -81,7 +81,7 @@ export default [
 		languageOptions: { globals: globals.node },
 	},
 	{
-		files: ["tests/**", "**/*.test.js"],
+		files: ["tests/**", "backend/testSupport/**", "**/*.test.js"],
 		languageOptions: { globals: globals.jest },
 	},
 	{

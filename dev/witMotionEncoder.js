@@ -1,10 +1,12 @@
+import { toRadians } from "../frontend/domain/tilt.js";
+
 const FRAME_LENGTH = 20;
 const MAX_INT16 = 32767;
 
 /** The acceleration that a sensor at rest measures at `tilt`. */
 export function getGravityG({ pitchDeg, rollDeg }) {
-	const pitchRad = (pitchDeg * Math.PI) / 180;
-	const rollRad = (rollDeg * Math.PI) / 180;
+	const pitchRad = toRadians(pitchDeg);
+	const rollRad = toRadians(rollDeg);
 	return {
 		x: -Math.sin(pitchRad),
 		y: Math.cos(pitchRad) * Math.sin(rollRad),

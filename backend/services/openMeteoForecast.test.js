@@ -1,34 +1,12 @@
+import { createForecastBody } from "../testSupport/openMeteoServer.js";
 import {
-	createForecastBody,
-	startOpenMeteoServer,
-} from "../testSupport/openMeteoServer.js";
-import { createOpenMeteoProvider } from "./openMeteoProvider.js";
+	createProvider,
+	getRequestQuery,
+	respondWith,
+	server,
+} from "../testSupport/providerFixture.js";
 
 const NOW_MS = Date.parse("2024-06-10T09:20:00Z");
-let server;
-
-beforeEach(async () => {
-	server = await startOpenMeteoServer();
-});
-afterEach(() => server.stop());
-
-function createProvider(options) {
-	return createOpenMeteoProvider({
-		forecastApiUrl: server.url,
-		geocodingApiUrl: server.url,
-		...options,
-	});
-}
-
-function respondWith(endpoint, body, status = 200) {
-	server.handlers[endpoint] = jest.fn((request, response) =>
-		response.status(status).send(body),
-	);
-}
-
-function getRequestQuery(endpoint) {
-	return { ...server.handlers[endpoint].mock.calls[0][0].query };
-}
 
 function fetchEditedForecast(editBody = () => {}) {
 	const body = createForecastBody({ nowMs: NOW_MS });

@@ -1,30 +1,9 @@
-import { LAKESIDE_RESULT, startOpenMeteoServer } from "../testSupport/openMeteoServer.js";
-import { createOpenMeteoProvider } from "./openMeteoProvider.js";
-
-let server;
-
-beforeEach(async () => {
-	server = await startOpenMeteoServer();
-});
-afterEach(() => server.stop());
-
-function createProvider(options) {
-	return createOpenMeteoProvider({
-		forecastApiUrl: server.url,
-		geocodingApiUrl: server.url,
-		...options,
-	});
-}
-
-function respondWith(endpoint, body, status = 200) {
-	server.handlers[endpoint] = jest.fn((request, response) =>
-		response.status(status).send(body),
-	);
-}
-
-function getRequestQuery(endpoint) {
-	return { ...server.handlers[endpoint].mock.calls[0][0].query };
-}
+import { LAKESIDE_RESULT } from "../testSupport/openMeteoServer.js";
+import {
+	createProvider,
+	getRequestQuery,
+	respondWith,
+} from "../testSupport/providerFixture.js";
 
 function searchWithBody(body, text = "Lakeside") {
 	respondWith("search", body);

@@ -1,5 +1,8 @@
 import { AppText } from "./AppText.js";
 
+/** Shown in place of an unknown figure. */
+export const NO_VALUE = "–";
+
 /** The advance of a tabular digit of Inter ExtraBold with the tracking below, in ems. */
 const DIGIT_WIDTH_EM = 0.62;
 const NARROW_WIDTH_EM = 0.36;

@@ -97,3 +97,9 @@ export function createBlockPlan(vehicle, tilt) {
 		),
 	};
 }
+
+export function getPlanEntry(plan, wheel) {
+	const entry = plan.entries.find((candidate) => candidate.wheel === wheel);
+	if (!entry) throw new RangeError(`plan has no entry for wheel=${wheel}`);
+	return entry;
+}

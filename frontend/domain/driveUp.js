@@ -1,3 +1,4 @@
+import { getPlanEntry } from "./blockPlan.js";
 import {
 	getAngleStatus,
 	isFiniteTilt,
@@ -19,12 +20,6 @@ const REACHED_EXIT_MM = 5;
 const MAX_PULSE_INTERVAL_MS = 1000;
 const MIN_PULSE_INTERVAL_MS = 100;
 
-function getEntry(plan, wheel) {
-	const entry = plan.entries.find((candidate) => candidate.wheel === wheel);
-	if (!entry) throw new RangeError(`plan has no entry for wheel=${wheel}`);
-	return entry;
-}
-
 function needsLevelling({ vehicle, plan, baselineTilt }) {
 	return !plan.isTooSteep && !isWithinTolerance(baselineTilt, vehicle.toleranceDeg);
 }
@@ -35,7 +30,7 @@ function needsLevelling({ vehicle, plan, baselineTilt }) {
  * is the lift itself, for a wedge or boards.
  */
 export function getTargetMm({ vehicle, plan, wheel, baselineTilt }) {
-	const { liftMm, unresolvedMm } = getEntry(plan, wheel);
+	const { liftMm, unresolvedMm } = getPlanEntry(plan, wheel);
 	const hasNoFittingBlock =
 		vehicle.mode !== "air" &&
 		plan.entries.every((entry) => entry.stack.length === 0) &&
@@ -57,7 +52,8 @@ export function getGuidedWheels({ vehicle, plan, baselineTilt }) {
 	);
 	const needsNoWedge = hasJockeyWheel && isAxisLevel("rollDeg") && !isLiftPlanned;
 	const wheels = (needsNoWedge ? [] : getRoadWheels(vehicle)).sort(
-		(first, second) => getEntry(plan, second).liftMm - getEntry(plan, first).liftMm,
+		(first, second) =>
+			getPlanEntry(plan, second).liftMm - getPlanEntry(plan, first).liftMm,
 	);
 	if (hasJockeyWheel && !isAxisLevel("pitchDeg")) wheels.push(JOCKEY_WHEEL);
 	return wheels.filter(
@@ -81,7 +77,7 @@ export function calculateRemainingMm({
 	currentTilt,
 }) {
 	if (!isFiniteTilt(currentTilt)) return NaN;
-	if (getEntry(plan, wheel).wheel === JOCKEY_WHEEL) {
+	if (getPlanEntry(plan, wheel).wheel === JOCKEY_WHEEL) {
 		return calculateJockeyLiftMm(vehicle, currentTilt);
 	}
 
@@ -92,7 +88,7 @@ export function calculateRemainingMm({
 		getWheelTargetMm(oppositeWheel) === 0
 			? oppositeWheel
 			: getRoadWheels(vehicle).find(
-					(roadWheel) => getEntry(plan, roadWheel).liftMm === 0,
+					(roadWheel) => getPlanEntry(plan, roadWheel).liftMm === 0,
 				);
 	const calculateDifferenceMm = (plane) =>
 		calculatePlaneDifferenceMm(plane, wheel, referenceWheel);

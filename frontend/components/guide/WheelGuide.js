@@ -2,6 +2,7 @@ import { StatusBar } from "expo-status-bar";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { getPlanEntry } from "../../domain/blockPlan.js";
 import { createGuide, getGuideProgress } from "../../domain/guideFrame.js";
 import { JOCKEY_WHEEL } from "../../domain/wheelGeometry.js";
 import { useGuideFrame } from "../../hooks/useGuideFrame.js";
@@ -23,7 +24,7 @@ export function WheelGuide({ measurement, wheel, footer }) {
 	const appPalette = usePalette();
 	const palette = GUIDE_PALETTES[frame.state] ?? appPalette;
 	const drawingHeight = useIsShortScreen() ? 120 : 176;
-	const entry = measurement.plan.entries.find((candidate) => candidate.wheel === wheel);
+	const entry = getPlanEntry(measurement.plan, wheel);
 	const progress = getGuideProgress(guide, frame);
 
 	return (

@@ -9,13 +9,11 @@ import { usePalette } from "../../theme/PaletteContext.js";
 import { getToneColors } from "../../theme/palettes.js";
 import { AppText } from "../AppText.js";
 import { ContentPanel } from "../ContentPanel.js";
-import { FigureText } from "../FigureText.js";
+import { FigureText, NO_VALUE } from "../FigureText.js";
 import { Icon } from "../Icon.js";
 import { InlineRow } from "../InlineRow.js";
 import { SectionLabel } from "../SectionLabel.js";
 import { TiltDrawing } from "./TiltDrawing.js";
-
-const NO_VALUE = "–";
 
 const STATUS_ICONS = {
 	success: "checkmark-circle",

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { getPlanEntry } from "../../domain/blockPlan.js";
 import { JOCKEY_WHEEL } from "../../domain/wheelGeometry.js";
 import { useFormatter } from "../../hooks/useFormatter.js";
 import { RADII, SPACING } from "../../theme/metrics.js";
@@ -25,7 +26,7 @@ export function CaravanSteps({ measurement, summary, onOpenGuide }) {
 	const { t } = useTranslation();
 	const { formatLength } = useFormatter();
 	const { vehicle, plan } = measurement;
-	const { liftMm } = plan.entries.find((entry) => entry.wheel === JOCKEY_WHEEL);
+	const { liftMm } = getPlanEntry(plan, JOCKEY_WHEEL);
 	const isJockeyGuided = summary.guidedWheels.includes(JOCKEY_WHEEL);
 	const windingKey = liftMm > 0 ? "plan.steps.jockey.up" : "plan.steps.jockey.down";
 	const sideKey = summary.raisesRoadWheels ? vehicle.mode : "level";

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { getPlanEntry } from "../../domain/blockPlan.js";
 import { useIsLargeText } from "../../hooks/useIsLargeText.js";
 import { SPACING } from "../../theme/metrics.js";
 import { Drawing } from "../drawings/Drawing.js";
@@ -32,7 +33,7 @@ export function PlanSketch({ measurement, summary, onOpenGuide }) {
 		<WheelCard
 			key={wheel}
 			vehicle={vehicle}
-			entry={plan.entries.find((entry) => entry.wheel === wheel)}
+			entry={getPlanEntry(plan, wheel)}
 			summary={summary}
 			onOpenGuide={onOpenGuide}
 			width={hasSketch ? "38%" : "49%"}

@@ -9,13 +9,11 @@ import { getToneColors } from "../../theme/palettes.js";
 import { ActionButton } from "../ActionButton.js";
 import { AppText } from "../AppText.js";
 import { ContentPanel } from "../ContentPanel.js";
-import { FigureText } from "../FigureText.js";
+import { FigureText, NO_VALUE } from "../FigureText.js";
 import { Icon } from "../Icon.js";
 import { InlineRow } from "../InlineRow.js";
 import { AlternativesSheet, getPlaceDescription } from "./AlternativesSheet.js";
 import { getConditionIcon, getConditionTone } from "./conditionIcons.js";
-
-const NO_VALUE = "–";
 
 export function CurrentWeather({ weather }) {
 	const { t } = useTranslation();
